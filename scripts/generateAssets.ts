@@ -1,0 +1,24 @@
+import { writeGeneratedModule } from './generatedFiles';
+import { buildRoadNetwork } from './roads/buildRoadNetwork';
+import { checkRoadTables } from './roads/checkRoadTables';
+import { readRoadTables } from './roads/roadTables';
+
+const tables = readRoadTables();
+checkRoadTables(tables);
+const roadNetwork = buildRoadNetwork(tables);
+
+writeGeneratedModule(
+  'roadNetwork',
+  { name: 'RoadNetwork', module: '@/lib/road/types' },
+  roadNetwork,
+);
+writeGeneratedModule(
+  'chargedRanges',
+  { name: 'ChargedRanges', module: '@/lib/road/types' },
+  tables.chargedSections.map((row) => ({
+    road: row.road,
+    kmFrom: row.km_from,
+    kmTo: row.km_to,
+    chargeType: row.charge_type,
+  })),
+);

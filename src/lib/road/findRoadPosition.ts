@@ -1,0 +1,96 @@
+import KDBush from 'kdbush';
+import { roadNetwork } from '@/generated/roadNetwork';
+import {
+  getAngleBetween,
+  getBoundingBox,
+  getDistanceM,
+  type Coordinates,
+} from '@/lib/geo/coordinates';
+import { ROAD_SECTIONS } from './network';
+import { getPointBearing, getPointCoordinates, getPointKm } from './roadPoints';
+import { getSectionLocation } from './sectionLocation';
+import { COORDINATE_SCALE, type Direction, type RoadPosition, type RoadSection } from './types';
+
+export const MAX_ROAD_DISTANCE_M = 300;
+const MAX_HEADING_DEVIATION_DEGREES = 50;
+/** Small leaves shorten the linear part of each query, which dominates without a JIT compiler. */
+const INDEX_NODE_SIZE = 16;
+
+interface SpatialIndex {
+  tree: KDBush;
+  sectionByPoint: RoadSection[];
+}
+
+interface NearestPoint {
+  section: RoadSection;
+  pointIndex: number;
+  distanceM: number;
+}
+
+let spatialIndex: SpatialIndex | undefined;
+
+function buildSpatialIndex(): SpatialIndex {
+  const { latitudes, longitudes } = roadNetwork;
+  const tree = new KDBush(latitudes.length, INDEX_NODE_SIZE, Int32Array);
+  latitudes.forEach((latitude, pointIndex) => tree.add(longitudes[pointIndex]!, latitude));
+
+  const sectionByPoint = new Array<RoadSection>(latitudes.length);
+  for (const section of ROAD_SECTIONS) {
+    const { firstPointIndex, pointCount } = section;
+    sectionByPoint.fill(section, firstPointIndex, firstPointIndex + pointCount);
+  }
+  return { tree: tree.finish(), sectionByPoint };
+}
+
+function findNearestPointPerRoad(coordinates: Coordinates, radiusM: number): NearestPoint[] {
+  spatialIndex ??= buildSpatialIndex();
+  const [minLon, minLat, maxLon, maxLat] = getBoundingBox(coordinates, radiusM);
+  const pointIndexes = spatialIndex.tree.range(
+    minLon * COORDINATE_SCALE,
+    minLat * COORDINATE_SCALE,
+    maxLon * COORDINATE_SCALE,
+    maxLat * COORDINATE_SCALE,
+  );
+
+  const nearestByRoad = new Map<string, NearestPoint>();
+  for (const pointIndex of pointIndexes) {
+    const section = spatialIndex.sectionByPoint[pointIndex]!;
+    const distanceM = getDistanceM(coordinates, getPointCoordinates(pointIndex));
+    if (distanceM <= (nearestByRoad.get(section.road)?.distanceM ?? radiusM)) {
+      nearestByRoad.set(section.road, { section, pointIndex, distanceM });
+    }
+  }
+  return [...nearestByRoad.values()].sort((first, second) => first.distanceM - second.distanceM);
+}
+
+function getDirection(point: NearestPoint, headingDegrees: number): Direction | null {
+  const angle = getAngleBetween(headingDegrees, getPointBearing(point.section, point.pointIndex));
+  if (angle <= MAX_HEADING_DEVIATION_DEGREES) return 'A';
+  if (angle >= 180 - MAX_HEADING_DEVIATION_DEGREES) return 'B';
+  return null;
+}
+
+/** The nearest position on each road within `radiusM`, nearest road first. */
+export function findRoadCandidates(
+  coordinates: Coordinates,
+  headingDegrees: number | null = null,
+  radiusM = MAX_ROAD_DISTANCE_M,
+): RoadPosition[] {
+  return findNearestPointPerRoad(coordinates, radiusM).map((point) => {
+    const { sectionId, road, chainage, km } = getSectionLocation(
+      point.section,
+      getPointKm(point.section, point.pointIndex),
+    );
+    const direction = headingDegrees === null ? null : getDirection(point, headingDegrees);
+    return { sectionId, road, chainage, km, direction };
+  });
+}
+
+/** The nearest road within 300 m that matches `headingDegrees`, else the nearest road, else null. */
+export function findRoadPosition(
+  coordinates: Coordinates,
+  headingDegrees: number | null = null,
+): RoadPosition | null {
+  const candidates = findRoadCandidates(coordinates, headingDegrees);
+  return candidates.find((candidate) => candidate.direction !== null) ?? candidates[0] ?? null;
+}
