@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+/** The path of the system's Chromium: `CHROMIUM_PATH` if it is set, else the first match on `PATH`. */
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+
+  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+  ).find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
