@@ -1,4 +1,5 @@
 import { writeGeneratedModule } from './generatedFiles';
+import { readCountries, simplifyBorder } from './map/countries';
 import { buildRoadNetwork } from './roads/buildRoadNetwork';
 import { checkRoadTables } from './roads/checkRoadTables';
 import { readRoadTables } from './roads/roadTables';
@@ -21,4 +22,11 @@ writeGeneratedModule(
     kmTo: row.km_to,
     chargeType: row.charge_type,
   })),
+);
+
+const countries = readCountries();
+writeGeneratedModule(
+  'slovakiaBorder',
+  { name: 'BorderRing', module: '@/lib/geo/border' },
+  simplifyBorder(countries.slovakiaRing),
 );
