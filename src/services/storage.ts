@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStorage } from './types';
+
+export const storage: KeyValueStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, value) => AsyncStorage.setItem(key, value),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+
+  // On iOS, clear() also drops the directory's exclusion from iCloud backup until the next launch.
+  async removeAll() {
+    await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+  },
+};
