@@ -1,0 +1,37 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+
+/** The system stores this name, so a rename drops the registration of installed apps. */
+const TASK_NAME = 'feed-check';
+/** The shortest interval that the system accepts. It decides the actual one. */
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+export interface TaskScheduler {
+  /** Rejects unless the task is registered afterwards. */
+  register(): Promise<void>;
+  unregister(): Promise<void>;
+}
+
+/** Call at module scope of the entry file: a headless run mounts no component. */
+export function defineFeedCheckTask(checkFeed: () => Promise<void>): void {
+  TaskManager.defineTask(TASK_NAME, () =>
+    checkFeed().then(
+      () => BackgroundTask.BackgroundTaskResult.Success,
+      () => BackgroundTask.BackgroundTaskResult.Failed,
+    ),
+  );
+}
+
+export const taskScheduler: TaskScheduler = {
+  async register() {
+    await BackgroundTask.registerTaskAsync(TASK_NAME, {
+      minimumInterval: MINIMUM_INTERVAL_MINUTES,
+    });
+    // With the status Restricted, registerTaskAsync resolves without registering.
+    if (!(await TaskManager.isTaskRegisteredAsync(TASK_NAME))) {
+      throw new Error(`The system did not register the background task "${TASK_NAME}".`);
+    }
+  },
+
+  unregister: () => BackgroundTask.unregisterTaskAsync(TASK_NAME),
+};
