@@ -16,6 +16,7 @@ export interface LabelData {
   position: LonLat;
   minZoom: number;
   exitNumber?: string;
+  isForeign?: boolean;
 }
 
 export const ICON_SIZE_PX = 18;

@@ -1,4 +1,6 @@
-import { writeGeneratedModule } from './generatedFiles';
+import { writeGeneratedFile, writeGeneratedModule } from './generatedFiles';
+import { buildMapData } from './map/buildMapData';
+import { buildMapDocument } from './map/buildMapDocument';
 import { readCountries, simplifyBorder } from './map/countries';
 import { buildRoadNetwork } from './roads/buildRoadNetwork';
 import { checkRoadTables } from './roads/checkRoadTables';
@@ -30,3 +32,8 @@ writeGeneratedModule(
   { name: 'BorderRing', module: '@/lib/geo/border' },
   simplifyBorder(countries.slovakiaRing),
 );
+
+// A rejection is unhandled on purpose: Node prints the error and exits with a non-zero code.
+void buildMapData(roadNetwork, countries)
+  .then(buildMapDocument)
+  .then((html) => writeGeneratedFile('map.html', html));

@@ -1,0 +1,123 @@
+import Feature from 'ol/Feature.js';
+import LineString from 'ol/geom/LineString.js';
+import { defaults as createInteractions } from 'ol/interaction/defaults.js';
+import DragPan from 'ol/interaction/DragPan.js';
+import Kinetic from 'ol/Kinetic.js';
+import VectorLayer from 'ol/layer/Vector.js';
+import type VectorTileLayer from 'ol/layer/VectorTile.js';
+import OlMap from 'ol/Map.js';
+import VectorSource from 'ol/source/Vector.js';
+import type { Coordinates } from '@/lib/geo/coordinates';
+import type { MapColors, MapContent, MapLine } from '@/lib/map/protocol';
+import { createBaseLayer, createBaseStyle } from './baseLayer';
+import { Camera, getAnimationDuration, prefersReducedMotion } from './camera';
+import { createLineStyle } from './contentStyles';
+import type { Point } from './geometry';
+import type { MapData } from './mapData';
+import { getZoom, projectCoordinates, projectPosition } from './projection';
+import { SymbolLayer } from './symbolLayer';
+
+/** While the view moves, symbols are laid out again after this change of zoom. */
+const RELAYOUT_ZOOM_DELTA = 0.5;
+
+function createLineFeature({ polyline, tone }: MapLine): Feature {
+  const geometry = new LineString(polyline.map(([lat, lon]) => projectPosition([lon, lat])));
+  return new Feature({ geometry, tone });
+}
+
+/** The OpenLayers map and its state. It draws nothing until it has colours and content. */
+export class MapController {
+  private readonly map: OlMap;
+  private readonly camera: Camera;
+  private readonly baseLayer: VectorTileLayer;
+  private readonly symbolLayer: SymbolLayer;
+  private readonly lineSource = new VectorSource({ useSpatialIndex: false });
+  private readonly lineLayer = new VectorLayer({
+    source: this.lineSource,
+    updateWhileAnimating: true,
+    updateWhileInteracting: true,
+  });
+
+  private colors: MapColors | null = null;
+  private userPoint: Point | null = null;
+  private layoutZoom = 0;
+
+  constructor(
+    private readonly target: HTMLElement,
+    data: MapData,
+    private readonly onPinPress: (id: string) => void,
+  ) {
+    this.baseLayer = createBaseLayer(data.tiles);
+    this.symbolLayer = new SymbolLayer(data);
+    const kinetic = prefersReducedMotion() ? undefined : new Kinetic(-0.005, 0.05, 100);
+    this.map = new OlMap({
+      target,
+      layers: [this.baseLayer, this.lineLayer, this.symbolLayer.layer],
+      controls: [],
+      interactions: createInteractions({
+        dragPan: false,
+        zoomDuration: getAnimationDuration(),
+      }).extend([new DragPan({ kinetic })]),
+      // The default of 1 px turns an unsteady tap into a pan.
+      moveTolerance: 6,
+    });
+    this.camera = new Camera(this.map, data.slovakiaBounds);
+
+    this.map.on('singleclick', ({ coordinate }) => this.handleTap(coordinate as Point));
+    this.map.on(['moveend', 'change:size'], () => this.layOutSymbols());
+    this.map.getView().on('change:resolution', () => {
+      const zoom = this.map.getView().getZoom() ?? 0;
+      if (Math.abs(zoom - this.layoutZoom) > RELAYOUT_ZOOM_DELTA) this.layOutSymbols();
+    });
+    // Browser tests and the benchmark wait for this attribute.
+    this.map.on('movestart', () => target.removeAttribute('data-rendered'));
+    this.map.on('rendercomplete', () => target.toggleAttribute('data-rendered', true));
+  }
+
+  setColors(colors: MapColors): void {
+    this.colors = colors;
+    this.baseLayer.setBackground(colors.accentBackground);
+    this.baseLayer.setStyle(createBaseStyle(colors));
+    this.lineLayer.setStyle(createLineStyle(colors));
+    this.layOutSymbols();
+  }
+
+  setUserPosition(position: Coordinates | null): void {
+    this.userPoint = position && projectCoordinates(position);
+    this.layOutSymbols();
+  }
+
+  setContent(content: MapContent): void {
+    this.lineSource.clear(true);
+    this.lineSource.addFeatures(content.lines.map(createLineFeature));
+    this.symbolLayer.setPins(content.pins);
+    this.camera.setContent(content);
+    this.layOutSymbols();
+  }
+
+  fitContent(): void {
+    this.camera.fitContent();
+  }
+
+  centerOnUser(): void {
+    if (this.userPoint) this.camera.centerOn(this.userPoint);
+  }
+
+  private layOutSymbols(): void {
+    const view = this.map.getView();
+    const center = view.getCenter() as Point | undefined;
+    const resolution = view.getResolution();
+    const size = this.map.getSize() as Point | undefined;
+    if (!center || !resolution || !size || !this.colors) return;
+    this.layoutZoom = getZoom(resolution);
+    this.target.removeAttribute('data-rendered');
+    this.symbolLayer.update({ center, resolution, size }, this.userPoint, this.colors);
+  }
+
+  private handleTap(point: Point): void {
+    const marker = this.symbolLayer.findMarker(point, this.map.getView().getResolution() ?? 0);
+    if (!marker) return;
+    if (marker.pins.length === 1) this.onPinPress(marker.pins[0].id);
+    else this.camera.zoomToPoints(marker.pins.map((pin) => pin.point));
+  }
+}
