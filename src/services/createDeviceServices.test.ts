@@ -11,6 +11,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('react-native-webview', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3', extra: {} } }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ isTaskRegisteredAsync: async () => true }));

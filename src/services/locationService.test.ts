@@ -38,8 +38,8 @@ function createLocation(coords: Partial<Location.LocationObjectCoords> = {}, tim
 function startWatch() {
   const onFix = jest.fn();
   const unsubscribe = locationService.watchFixes(1000, onFix);
-  const [options, emitLocation] = library.watchPositionAsync.mock.lastCall!;
-  return { onFix, unsubscribe, options, emitLocation };
+  const [options, reportLocation] = library.watchPositionAsync.mock.lastCall!;
+  return { onFix, unsubscribe, options, reportLocation };
 }
 
 beforeEach(() => {
@@ -93,9 +93,9 @@ describe('watchFixes', () => {
   });
 
   it('converts a location to a fix with the speed in km/h', () => {
-    const { onFix, emitLocation } = startWatch();
+    const { onFix, reportLocation } = startWatch();
 
-    emitLocation(createLocation());
+    reportLocation(createLocation());
 
     expect(onFix.mock.calls).toEqual([
       [{ lat: 48.3, lon: 17.5, accuracyM: 8, speedKmh: 90, timestamp: NOW }],
@@ -103,18 +103,18 @@ describe('watchFixes', () => {
   });
 
   it('reports an unknown speed as null', () => {
-    const { onFix, emitLocation } = startWatch();
+    const { onFix, reportLocation } = startWatch();
 
-    emitLocation(createLocation({ speed: UNKNOWN_MEASUREMENT }));
+    reportLocation(createLocation({ speed: UNKNOWN_MEASUREMENT }));
 
     expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ speedKmh: null }));
   });
 
   it('treats a measurement of 0 as unknown on Android only', () => {
-    const { onFix, emitLocation } = startWatch();
+    const { onFix, reportLocation } = startWatch();
     const expectedValue = isAndroid ? null : 0;
 
-    emitLocation(createLocation({ speed: 0, accuracy: 0 }));
+    reportLocation(createLocation({ speed: 0, accuracy: 0 }));
 
     expect(onFix).toHaveBeenCalledWith(
       expect.objectContaining({ speedKmh: expectedValue, accuracyM: expectedValue }),
@@ -122,18 +122,18 @@ describe('watchFixes', () => {
   });
 
   it('drops a location with a negative accuracy', () => {
-    const { onFix, emitLocation } = startWatch();
+    const { onFix, reportLocation } = startWatch();
 
-    emitLocation(createLocation({ accuracy: -1 }));
+    reportLocation(createLocation({ accuracy: -1 }));
 
     expect(onFix).not.toHaveBeenCalled();
   });
 
   it('uses the receipt time on Android and the reported time on iOS', () => {
-    const { onFix, emitLocation } = startWatch();
+    const { onFix, reportLocation } = startWatch();
     const reportedTime = NOW - 120_000;
 
-    emitLocation(createLocation({}, reportedTime));
+    reportLocation(createLocation({}, reportedTime));
 
     expect(onFix).toHaveBeenCalledWith(
       expect.objectContaining({ timestamp: isAndroid ? NOW : reportedTime }),
@@ -148,10 +148,10 @@ describe('watchFixes', () => {
   });
 
   it('delivers no fix after the unsubscribe', () => {
-    const { onFix, emitLocation, unsubscribe } = startWatch();
+    const { onFix, reportLocation, unsubscribe } = startWatch();
 
     unsubscribe();
-    emitLocation(createLocation());
+    reportLocation(createLocation());
 
     expect(onFix).not.toHaveBeenCalled();
   });
