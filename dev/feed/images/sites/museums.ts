@@ -12,17 +12,43 @@ import {
 } from '../svg';
 import { drawBuilding, drawVisitors } from './buildings';
 
-export function drawGallery(scene: Scene): string[] {
-  const { palette } = scene;
-  const concrete = tintColor(palette, '#f6f3ee');
+/** Draws `building`, which stands on y = 398, behind a forecourt with visitors. */
+function drawInPark(scene: Scene, building: string[]): string[] {
   return [
     drawSky(scene, 360),
-    drawHills(scene, 380, 90),
-    drawRect(0, 375, WIDTH, 170, palette.ground),
+    drawHills(scene, 380, 120),
+    drawRect(0, 375, WIDTH, 170, scene.palette.ground),
     drawForest(scene, [-10, 220], 385, 90, 0.1),
     drawForest(scene, [760, WIDTH], 385, 90, 0.1),
-    drawRect(270, 290, 420, 108, tintColor(palette, '#5f8fb8')),
-    drawRepeated(13, (index) => drawRect(298 + index * 30, 290, 3, 108, concrete)),
+    drawRect(270, 290, 420, 108, tintColor(scene.palette, '#5f8fb8')),
+    drawRepeated(13, (index) => drawRect(298 + index * 30, 290, 3, 108, '#f6f3ee')),
+    ...building,
+    drawPath('M250,398 H710 L890,540 H70Z', tintColor(scene.palette, '#e6dcc6')),
+    drawVisitors(scene, [300, 680], 440, 6),
+  ];
+}
+
+export function drawGallery(scene: Scene): string[] {
+  const wall = tintColor(scene.palette, '#f6f3ee');
+  const building = [
+    drawRect(520, 190, 130, 80, '#2f62d9'),
+    drawPath('M190,210 L760,252 V312 H250Z', wall),
+    drawPath('M240,296 H760 V312 H250Z', shadeColor(wall)),
+    drawRepeated(5, (index) => drawEllipse(330 + index * 80, 268, 13, 13, '#46689c')),
+  ];
+  return [
+    ...drawInPark(scene, building),
+    drawStroke('M130,450 C70,380 190,370 140,310', '#d8423a', 18),
+    drawEllipse(140, 286, 16, 16, '#f0b23c'),
+    drawPath('M800,450 L838,340 L876,450Z', '#2f62d9'),
+    drawEllipse(838, 326, 20, 20, '#f0b23c'),
+    drawWater(scene, 470),
+  ];
+}
+
+export function drawMemorial(scene: Scene): string[] {
+  const concrete = tintColor(scene.palette, '#eee9e1');
+  return drawInPark(scene, [
     drawPath(
       'M190,270 Q290,150 462,150 V330 Q280,340 190,270Z M770,270 Q680,186 498,180 V330 Q680,340 770,270Z',
       concrete,
@@ -31,14 +57,7 @@ export function drawGallery(scene: Scene): string[] {
       'M190,270 Q300,304 462,296 V330 Q280,340 190,270Z M770,270 Q660,304 498,296 V330 Q680,340 770,270Z',
       shadeColor(concrete, 0.22),
     ),
-    drawPath('M250,398 H710 L800,470 H160Z', tintColor(palette, '#e6dcc6')),
-    drawStroke('M130,450 C70,380 190,370 140,310', '#d8423a', 18),
-    drawEllipse(140, 286, 16, 16, '#f0b23c'),
-    drawPath('M800,450 L838,340 L876,450Z', '#2f62d9'),
-    drawEllipse(838, 326, 20, 20, '#f0b23c'),
-    drawVisitors(scene, [300, 680], 440, 6),
-    drawWater(scene, 470),
-  ];
+  ]);
 }
 
 function drawLogHouse({ palette, random }: Scene, x: number, y: number, scale: number): string {

@@ -44,7 +44,7 @@ export function drawRocks(scene: Scene): string[] {
 
 export function drawGorge(scene: Scene): string[] {
   const { palette, random } = scene;
-  const rock = tintColor(palette, '#a7a6a8');
+  const rock = tintColor(palette, '#d2bfa3');
   const cliffs = drawRepeated(3, (layer) => {
     const color = shadeColor(mixColors(rock, palette.horizon, 0.3 - layer * 0.15), layer * 0.16);
     const topY = 150 - layer * 24;
@@ -106,9 +106,9 @@ export function drawLake(scene: Scene): string[] {
 
 export function drawCave(scene: Scene): string[] {
   const { palette, random } = scene;
-  const glow = mixColors('#ffc178', palette.sky, 0.35);
+  const glow = palette.sun ? mixColors('#ffb04d', palette.sky, 0.15) : '#7fc4ff';
   const layers = drawRepeated(4, (layer) => {
-    const color = mixColors(mixColors(glow, '#a8603f', 0.45), '#211a36', layer * 0.29);
+    const color = mixColors(mixColors(glow, palette.mountain, 0.3), '#211a36', layer * 0.29);
     return drawRepeated(22, (index) => {
       const x = index * 46 + random.getNumber(-20, 20);
       const edgeRatio = (Math.abs(x - 480) / 480) ** 2;

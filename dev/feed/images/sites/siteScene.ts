@@ -2,7 +2,7 @@ import { PALETTES, type Light } from '../palettes';
 import { createRandom } from '../random';
 import { drawDocument } from '../svg';
 import { drawCastle, drawPalace, drawRuin } from './castles';
-import { drawAviationMuseum, drawGallery, drawVillage } from './museums';
+import { drawAviationMuseum, drawGallery, drawMemorial, drawVillage } from './museums';
 import { drawCave, drawGeyser, drawGorge, drawLake, drawRocks } from './nature';
 import { drawSpa, drawWaterPark } from './spas';
 import { drawTown } from './town';
@@ -19,6 +19,7 @@ const DRAW_FUNCTIONS = {
   spa: drawSpa,
   'water-park': drawWaterPark,
   gallery: drawGallery,
+  memorial: drawMemorial,
   village: drawVillage,
   aviation: drawAviationMuseum,
   town: drawTown,

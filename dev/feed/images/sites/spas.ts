@@ -84,6 +84,7 @@ export function drawSpa(scene: Scene): string[] {
 
 export function drawWaterPark(scene: Scene): string[] {
   const { palette, random } = scene;
+  const backdrop = drawMountains(scene, 370, random.getNumber(170, 270));
   const [towerX, side] = random.pickItem([
     [720, -1],
     [240, 1],
@@ -100,7 +101,7 @@ export function drawWaterPark(scene: Scene): string[] {
   });
   return [
     drawSky(scene, 340),
-    drawMountains(scene, 370, 250),
+    backdrop,
     drawRect(0, 365, WIDTH, 180, palette.ground),
     drawForest(scene, [-10, WIDTH], 370, 64, 0.8),
     drawGroup(hallX, 394, 1, [

@@ -23,22 +23,20 @@ function drawChurch(scene: Scene, x: number): string {
     roofColor: random.pickItem(['#4f9c8f', '#56647f']),
   };
   const roofShape = random.pickItem(['onion', 'onion', 'spire'] as const);
-  const towers = random
-    .pickItem([[0], [0], [-62, 62]])
-    .map(
-      (offset) =>
-        drawBuilding(scene, {
-          ...style,
-          x: x + offset,
-          width: 62,
-          height: 285,
-          roofShape,
-          windowSpacing: 70,
-        }) +
-        drawEllipse(x + offset, 228, 17, 17, tintColor(scene.palette, '#d9a441')) +
-        drawEllipse(x + offset, 228, 14, 14, '#fffaf0') +
-        drawStroke(`M${x + offset},218 v10 h7`, '#46557a', 2),
-    );
+  const towers = random.pickItem([[0], [0], [-62, 62]]).map(
+    (offset) =>
+      drawBuilding(scene, {
+        ...style,
+        x: x + offset,
+        width: 62,
+        height: 285,
+        roofShape,
+        windowSpacing: 70,
+      }) +
+      drawEllipse(x + offset, 228, 17, 17, tintColor(scene.palette, '#d9a441')) +
+      drawEllipse(x + offset, 228, 14, 14, '#fffaf0') +
+      drawStroke(`M${x + offset},218 v10 h7`, '#46557a', 2),
+  );
   return (
     drawBuilding(scene, {
       ...style,
