@@ -8,6 +8,7 @@ const MAX_KM = 999;
 /** A comma is always a decimal comma: no valid km or coordinate has a thousands separator. */
 const DECIMAL_TEXT = /^\s*[+-]?\d+(?:[.,]\d+)?\s*$/;
 const ROAD_NAME = /^([A-Z])[\s-]*(\d+)([A-Z]?)$/;
+const CANONICAL_ROAD_NAME = /^[A-Z]\d+[a-z]?$/;
 const BOOLEANS_BY_TEXT = new Map([
   ['true', true],
   ['false', false],
@@ -32,8 +33,8 @@ function convertId(value: unknown): unknown {
   return Number.isSafeInteger(value) ? String(value) : value;
 }
 
-function convertBlankToNull(value: unknown): unknown {
-  return typeof value === 'string' && value.trim() === '' ? null : value;
+function isBlank(value: unknown): boolean {
+  return value === null || (typeof value === 'string' && value.trim() === '');
 }
 
 function normalizeRoad(text: string): string {
@@ -51,18 +52,32 @@ function createKeyLookup<Key extends string>(
   keys: readonly Key[],
 ): (text: string) => Key | undefined {
   const keysByFoldedText = new Map(keys.map((key) => [foldKey(key), key]));
-  return (text) => keysByFoldedText.get(text) ?? keysByFoldedText.get(foldKey(text));
+  return (text) => keysByFoldedText.get(foldKey(text));
+}
+
+/**
+ * Skips `field` for a value that it would return unchanged. Without a JIT compiler, the steps of a
+ * pipe cost more than the checks in them, and most values need no conversion.
+ */
+function addFastPath<Output>(
+  isNormalized: (value: unknown) => boolean,
+  field: Field<Output>,
+): Field<Output> {
+  const acceptAnyValue = v.custom<Output>(() => true);
+  return v.lazy((value) => (isNormalized(value) ? acceptAnyValue : field));
+}
+
+function isTrimmedText(value: unknown): boolean {
+  return typeof value === 'string' && value !== '' && value === value.trim();
 }
 
 function createNumberField(minValue: number, maxValue: number): Field<number> {
-  return v.pipe(
-    v.unknown(),
-    v.transform(convertNumber),
-    v.number(),
-    v.check(
-      (value) => value >= minValue && value <= maxValue,
-      `Expected a number from ${minValue} to ${maxValue}`,
-    ),
+  const isInRange = (value: unknown): boolean =>
+    typeof value === 'number' && value >= minValue && value <= maxValue;
+  const message = `Expected a number from ${minValue} to ${maxValue}`;
+  return addFastPath(
+    isInRange,
+    v.pipe(v.unknown(), v.transform(convertNumber), v.custom<number>(isInRange, message)),
   );
 }
 
@@ -70,16 +85,26 @@ function createNumberField(minValue: number, maxValue: number): Field<number> {
 export function createNullableField<Output>(
   field: Field<Output>,
 ): v.OptionalSchema<Field<Output | null>, null> {
-  return v.optional(v.pipe(v.unknown(), v.transform(convertBlankToNull), v.nullable(field)), null);
+  const nullField = v.pipe(
+    v.unknown(),
+    v.transform(() => null),
+  );
+  return v.optional(
+    v.lazy((value) => (isBlank(value) ? nullField : field)),
+    null,
+  );
 }
 
 /** Rejects a value that is not in `keys`. */
 export function createEnumField<Key extends string>(keys: readonly Key[]): Field<Key> {
   const findKey = createKeyLookup(keys);
-  return v.pipe(
-    v.string(),
-    v.transform((text) => findKey(text) ?? text),
-    v.picklist(keys),
+  return addFastPath(
+    (value) => keys.includes(value as Key),
+    v.pipe(
+      v.string(),
+      v.transform((text) => findKey(text) ?? text),
+      v.picklist(keys),
+    ),
   );
 }
 
@@ -89,9 +114,12 @@ export function createFallbackEnumField<Key extends string>(
   fallbackKey: NoInfer<Key>,
 ): Field<Key> {
   const findKey = createKeyLookup(keys);
-  return v.pipe(
-    v.nullable(v.string(), ''),
-    v.transform((text) => findKey(text) ?? fallbackKey),
+  return addFastPath(
+    (value) => keys.includes(value as Key),
+    v.pipe(
+      v.nullable(v.string(), ''),
+      v.transform((text) => findKey(text) ?? fallbackKey),
+    ),
   );
 }
 
@@ -115,10 +143,16 @@ export function createOpenEnumListField(keys: readonly string[]): Field<string[]
   );
 }
 
-export const textField = v.pipe(v.string(), v.trim());
+export const textField = addFastPath(isTrimmedText, v.pipe(v.string(), v.trim()));
 export const requiredTextField = v.pipe(v.string(), v.trim(), v.nonEmpty());
-export const idField = v.pipe(v.unknown(), v.transform(convertId), requiredTextField);
-export const roadField = v.pipe(requiredTextField, v.transform(normalizeRoad));
+export const idField = addFastPath(
+  isTrimmedText,
+  v.pipe(v.unknown(), v.transform(convertId), requiredTextField),
+);
+export const roadField = addFastPath(
+  (value) => typeof value === 'string' && CANONICAL_ROAD_NAME.test(value),
+  v.pipe(requiredTextField, v.transform(normalizeRoad)),
+);
 export const booleanField = v.pipe(v.unknown(), v.transform(convertBoolean), v.boolean());
 export const kmField = createNumberField(0, MAX_KM);
 export const latitudeField = createNumberField(-90, 90);

@@ -10,16 +10,14 @@ export function parseDateTime(text: string): string | undefined {
   const match = ISO_DATE_TIME.exec(text.trim());
   if (!match) return undefined;
 
-  // Engines agree on this format only. Some roll 30 February over, which the round trip detects.
-  const milliseconds = (match[4] ?? '').padEnd(3, '0').slice(0, 3);
+  // Engines agree on this format only. Some roll 30 February over, which changes the day.
+  const milliseconds = match[4] ? match[4].padEnd(3, '0').slice(0, 3) : '000';
   const wallClockText = `${match[1]}T${match[2]}:${match[3] ?? '00'}.${milliseconds}Z`;
-  const wallClockMs = Date.parse(wallClockText);
-  if (Number.isNaN(wallClockMs) || new Date(wallClockMs).toISOString() !== wallClockText) {
-    return undefined;
-  }
+  const wallClock = new Date(wallClockText);
+  if (wallClock.getUTCDate() !== Number(wallClockText.slice(8, 10))) return undefined;
 
   const offsetSign = match[5];
   if (offsetSign === undefined) return wallClockText;
   const offsetMs = (Number(match[6]) * 60 + Number(match[7] ?? 0)) * MINUTE_MS;
-  return new Date(wallClockMs + (offsetSign === '+' ? -offsetMs : offsetMs)).toISOString();
+  return new Date(wallClock.getTime() + (offsetSign === '+' ? -offsetMs : offsetMs)).toISOString();
 }

@@ -20,17 +20,17 @@ export function parseFeed<Endpoint extends FeedEndpoint>(
   }
 
   const itemsById = new Map<string, FeedItem<Endpoint>>();
-  const issues: v.BaseIssue<unknown>[] = [];
+  const firstIssuePerRow: v.BaseIssue<unknown>[] = [];
   for (const row of body) {
-    const result = v.safeParse(ROW_SCHEMAS[endpoint], row, { abortEarly: true });
+    const result = v.safeParse(ROW_SCHEMAS[endpoint], row);
     if (result.success) itemsById.set(result.output.id, result.output);
-    else issues.push(result.issues[0]);
+    else firstIssuePerRow.push(result.issues[0]);
   }
 
-  const [firstIssue] = issues;
+  const [firstIssue] = firstIssuePerRow;
   if (firstIssue && itemsById.size === 0) {
     const fieldName = v.getDotPath(firstIssue) ?? 'row';
     throw new Error(`/${endpoint}: no valid row. Row 1, ${fieldName}: ${firstIssue.message}`);
   }
-  return { items: [...itemsById.values()], rejectedCount: issues.length };
+  return { items: [...itemsById.values()], rejectedCount: firstIssuePerRow.length };
 }
