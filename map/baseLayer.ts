@@ -43,21 +43,17 @@ export function createBaseLayer(tiles: MapData['tiles']): VectorTileLayer {
 }
 
 export function createBaseStyle(colors: MapColors): StyleFunction {
-  const createLandStyle = (color: string, zIndex: number): Style =>
-    new Style({
-      fill: new Fill({ color }),
-      stroke: new Stroke({ color: colors.mapBorderStroke, width: 1 }),
-      zIndex,
-    });
+  const borderStroke = new Stroke({ color: colors.mapBorderStroke, width: 1 });
+  const landFill = new Fill({ color: colors.mapLandFill });
 
   return (feature, resolution) => {
     const zoom = getZoom(resolution);
     const width = getRoadWidth(zoom);
     switch (feature.get('layer') as TileLayerName) {
-      case 'foreignLand':
-        return createLandStyle(colors.mapForeignLandFill, 0);
+      case 'foreignBorders':
+        return new Style({ stroke: borderStroke, zIndex: 0 });
       case 'slovakia':
-        return createLandStyle(colors.mapLandFill, 1);
+        return new Style({ fill: landFill, stroke: borderStroke, zIndex: 1 });
       case 'roads':
         return new Style({ stroke: new Stroke({ color: colors.mapRoadStroke, width }), zIndex: 2 });
       case 'tunnels': {

@@ -58,7 +58,7 @@ export class Camera {
       this.hasUserMoved = true;
     };
     map.on(['pointerdrag', 'dblclick'], handleGesture);
-    map.getViewport().addEventListener('wheel', handleGesture, { passive: true });
+    map.getViewport()?.addEventListener('wheel', handleGesture, { passive: true });
     map.on('change:size', () => this.handleResize());
     this.handleResize();
   }

@@ -5,7 +5,8 @@ import { MAP_TONES, type MapColors, type MapTone } from '@/lib/map/protocol';
 import { getRoadWidth } from './baseLayer';
 import { getFont } from './font';
 import type { Marker } from './layoutMarkers';
-import { ICON_PIXEL_RATIO, type MapData } from './mapData';
+import { ICON_PIXEL_RATIO } from './mapData';
+import type { PinImages } from './pinImages';
 import { getZoom } from './projection';
 
 export const MARKER_RADIUS_PX = 14;
@@ -52,13 +53,13 @@ export function createLineStyle(colors: MapColors): StyleFunction {
 export function createMarkerStyles(
   { pins }: Marker,
   colors: MapColors,
-  icons: MapData['icons'],
+  pinImages: PinImages,
 ): Style[] {
   const [{ tone, icon }] = pins;
   const fillColor = colors[TONE_COLORS[tone].fill];
   const disc = createDiscStyle(fillColor, colors.inverseText, MARKER_RADIUS_PX);
   if (pins.length === 1) {
-    const image = new Icon({ src: icons[icon], scale: 0.9 / ICON_PIXEL_RATIO });
+    const image = new Icon({ img: pinImages[icon], scale: 1 / ICON_PIXEL_RATIO });
     return [disc, new Style({ image, zIndex: Z_INDEX.glyph })];
   }
   const text = new Text({

@@ -2,6 +2,7 @@ import type { MapCommand, MapEvent } from '@/lib/map/protocol';
 import { loadFont } from './font';
 import { MapController } from './mapController';
 import { MAP_DATA_ELEMENT_ID, type MapData } from './mapData';
+import { loadPinImages } from './pinImages';
 
 declare global {
   interface Window {
@@ -32,7 +33,8 @@ function runCommand(controller: MapController, command: MapCommand): void {
 
 async function startMap(): Promise<void> {
   const data = JSON.parse(document.getElementById(MAP_DATA_ELEMENT_ID)!.textContent) as MapData;
-  const controller = new MapController(document.getElementById('map')!, data, (id) =>
+  const [pinImages] = await Promise.all([loadPinImages(data.icons), loadFont()]);
+  const controller = new MapController(document.getElementById('map')!, data, pinImages, (id) =>
     postEvent({ type: 'pinPress', id }),
   );
   const handleMessage = (event: Event): void =>
@@ -40,8 +42,6 @@ async function startMap(): Promise<void> {
   // react-native-webview dispatches on `document` on Android, and on `window` on iOS.
   document.addEventListener('message', handleMessage);
   window.addEventListener('message', handleMessage);
-
-  await loadFont();
   postEvent({ type: 'ready' });
 }
 

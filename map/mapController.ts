@@ -13,7 +13,9 @@ import { createBaseLayer, createBaseStyle } from './baseLayer';
 import { Camera, getAnimationDuration, prefersReducedMotion } from './camera';
 import { createLineStyle } from './contentStyles';
 import type { Point } from './geometry';
+import type { ViewState } from './labelLayout';
 import type { MapData } from './mapData';
+import type { PinImages } from './pinImages';
 import { getZoom, projectCoordinates, projectPosition } from './projection';
 import { SymbolLayer } from './symbolLayer';
 
@@ -40,15 +42,17 @@ export class MapController {
 
   private colors: MapColors | null = null;
   private userPoint: Point | null = null;
-  private layoutZoom = 0;
+  /** The view of the last symbol layout, or null when the symbols have changed since. */
+  private layoutView: ViewState | null = null;
 
   constructor(
     private readonly target: HTMLElement,
     data: MapData,
+    pinImages: PinImages,
     private readonly onPinPress: (id: string) => void,
   ) {
     this.baseLayer = createBaseLayer(data.tiles);
-    this.symbolLayer = new SymbolLayer(data);
+    this.symbolLayer = new SymbolLayer(data, pinImages);
     const kinetic = prefersReducedMotion() ? undefined : new Kinetic(-0.005, 0.05, 100);
     this.map = new OlMap({
       target,
@@ -66,8 +70,9 @@ export class MapController {
     this.map.on('singleclick', ({ coordinate }) => this.handleTap(coordinate as Point));
     this.map.on(['moveend', 'change:size'], () => this.layOutSymbols());
     this.map.getView().on('change:resolution', () => {
-      const zoom = this.map.getView().getZoom() ?? 0;
-      if (Math.abs(zoom - this.layoutZoom) > RELAYOUT_ZOOM_DELTA) this.layOutSymbols();
+      if (!this.layoutView) return;
+      const zoomDelta = (this.map.getView().getZoom() ?? 0) - getZoom(this.layoutView.resolution);
+      if (Math.abs(zoomDelta) > RELAYOUT_ZOOM_DELTA) this.layOutSymbols();
     });
     // Browser tests and the benchmark wait for this attribute.
     this.map.on('movestart', () => target.removeAttribute('data-rendered'));
@@ -76,14 +81,16 @@ export class MapController {
 
   setColors(colors: MapColors): void {
     this.colors = colors;
-    this.baseLayer.setBackground(colors.accentBackground);
+    this.baseLayer.setBackground(colors.mapForeignLandFill);
     this.baseLayer.setStyle(createBaseStyle(colors));
     this.lineLayer.setStyle(createLineStyle(colors));
+    this.layoutView = null;
     this.layOutSymbols();
   }
 
   setUserPosition(position: Coordinates | null): void {
     this.userPoint = position && projectCoordinates(position);
+    this.layoutView = null;
     this.layOutSymbols();
   }
 
@@ -91,6 +98,7 @@ export class MapController {
     this.lineSource.clear(true);
     this.lineSource.addFeatures(content.lines.map(createLineFeature));
     this.symbolLayer.setPins(content.pins);
+    this.layoutView = null;
     this.camera.setContent(content);
     this.layOutSymbols();
   }
@@ -109,9 +117,11 @@ export class MapController {
     const resolution = view.getResolution();
     const size = this.map.getSize() as Point | undefined;
     if (!center || !resolution || !size || !this.colors) return;
-    this.layoutZoom = getZoom(resolution);
+    const viewState = { center, resolution, size };
+    if (JSON.stringify(viewState) === JSON.stringify(this.layoutView)) return;
+    this.layoutView = viewState;
     this.target.removeAttribute('data-rendered');
-    this.symbolLayer.update({ center, resolution, size }, this.userPoint, this.colors);
+    this.symbolLayer.update(viewState, this.userPoint, this.colors);
   }
 
   private handleTap(point: Point): void {

@@ -7,7 +7,7 @@ export type Bounds = [minLon: number, minLat: number, maxLon: number, maxLat: nu
 export const MIN_TILE_ZOOM = 5;
 export const MAX_TILE_ZOOM = 9;
 
-export type TileLayerName = 'foreignLand' | 'slovakia' | 'roads' | 'tunnels';
+export type TileLayerName = 'foreignBorders' | 'slovakia' | 'roads' | 'tunnels';
 export type LabelKind = 'city' | 'town' | 'village' | 'country' | 'shield' | 'exit' | 'tunnel';
 
 export interface LabelData {
@@ -19,7 +19,7 @@ export interface LabelData {
   isForeign?: boolean;
 }
 
-export const ICON_SIZE_PX = 18;
+export const ICON_SIZE_PX = 16;
 export const ICON_PIXEL_RATIO = 3;
 export const MAP_DATA_ELEMENT_ID = 'map-data';
 

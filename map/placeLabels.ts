@@ -78,7 +78,7 @@ export function placeLabels<Candidate extends LabelCandidate>(
     markerBoxes.some((markerBox) => intersectsBox(box, markerBox));
 
   const isBlocked = (box: Box): boolean =>
-    (intersectsBox(box, viewport) && !containsBox(viewport, box)) ||
+    (intersectsBox(box, viewport, LABEL_GAP_PX) && !containsBox(viewport, box)) ||
     controlBoxes.some((controlBox) => intersectsBox(box, controlBox)) ||
     labelBoxes.some((labelBox) => intersectsBox(box, labelBox, LABEL_GAP_PX));
 

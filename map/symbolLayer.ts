@@ -20,6 +20,7 @@ import {
   type ProjectedPin,
 } from './layoutMarkers';
 import type { MapData } from './mapData';
+import type { PinImages } from './pinImages';
 import { getZoom, projectCoordinates } from './projection';
 
 const CLUSTER_SPACING_PX = 36;
@@ -48,7 +49,10 @@ export class SymbolLayer {
   private markers: Marker[] = [];
   private markerResolution: number | null = null;
 
-  constructor(private readonly data: MapData) {
+  constructor(
+    data: MapData,
+    private readonly pinImages: PinImages,
+  ) {
     this.labelLayout = new LabelLayout(data);
   }
 
@@ -69,7 +73,7 @@ export class SymbolLayer {
       ...this.markers.map((marker) => ({
         point: marker.point,
         // OpenLayers calls a style function only for the features in view.
-        style: () => createMarkerStyles(marker, colors, this.data.icons),
+        style: () => createMarkerStyles(marker, colors, this.pinImages),
       })),
       ...userPoints.map((point) => ({ point, style: createUserStyles(colors) })),
     ];

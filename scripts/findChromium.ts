@@ -5,11 +5,11 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'goog
 
 /** The path of the system's Chromium: `CHROMIUM_PATH` if it is set, else the first match on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   ).find(existsSync);
   if (!executablePath) {
     throw new Error(

@@ -2,7 +2,7 @@ import type { Position } from 'geojson';
 import type { Bounds } from '../../map/mapData';
 
 /** Covers every view: the map centre stays within Slovakia's bounds, and the zoom has a minimum. */
-export const DATA_BOUNDS: Bounds = [10, 42, 29.5, 55.5];
+export const DATA_BOUNDS: Bounds = [11.5, 42.5, 28, 54.7];
 
 export function containsPosition(
   [minLon, minLat, maxLon, maxLat]: Bounds,

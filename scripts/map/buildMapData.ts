@@ -22,10 +22,7 @@ export async function buildMapData(network: RoadNetwork, countries: Countries): 
     slovakiaBounds,
     tiles: buildTiles(
       {
-        foreignLand: {
-          type: 'MultiPolygon',
-          coordinates: countries.foreignRings.map((ring) => [ring]),
-        },
+        foreignBorders: { type: 'MultiLineString', coordinates: countries.foreignRings },
         slovakia: { type: 'Polygon', coordinates: [countries.slovakiaRing] },
         roads: { type: 'MultiLineString', coordinates: roadLines },
         tunnels: { type: 'MultiLineString', coordinates: tunnelLines },

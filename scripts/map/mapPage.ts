@@ -8,8 +8,8 @@ const DOCUMENT_PATH = path.join(__dirname, '../../src/generated/map.html');
 declare global {
   interface Window {
     mapEvents: MapEvent[];
-    /** `performance.now()` at the start of the document and at its first complete frame. */
-    mapTimes: { start: number; firstFrame?: number };
+    /** Milliseconds from the start of parsing to the first complete frame. */
+    firstFrameDuration: Promise<number>;
   }
 }
 
@@ -18,26 +18,24 @@ function createHostScript(commands: MapCommand[]): string {
   const messages = JSON.stringify(commands.map(serializeMapMessage)).replaceAll('<', '\\u003c');
   return `<script>
     window.mapEvents = [];
-    window.mapTimes = { start: performance.now() };
     window.ReactNativeWebView = {
       postMessage(message) {
         mapEvents.push(JSON.parse(message));
         if (mapEvents.at(-1).type === 'ready') ${messages}.forEach((data) => postMessage(data, '*'));
       },
     };
-    new MutationObserver(() => {
-      if (document.querySelector('[data-rendered]')) mapTimes.firstFrame ??= performance.now();
-    }).observe(document, { subtree: true, attributeFilter: ['data-rendered'] });
+    window.firstFrameDuration = new Promise((resolve) => {
+      const startTime = performance.now();
+      new MutationObserver(() => resolve(performance.now() - startTime))
+        .observe(document, { subtree: true, attributeFilter: ['data-rendered'] });
+    });
   </script>`;
 }
 
-export async function waitForMapFrame(page: Page): Promise<void> {
-  await page.locator('#map[data-rendered]').waitFor();
-}
-
-/** Loads the generated map document without the app, and waits for its first complete frame. */
-export async function openMapDocument(page: Page, commands: MapCommand[]): Promise<void> {
+/** Loads the generated document without the app. Resolves with its `firstFrameDuration`. */
+export async function openMapDocument(page: Page, commands: MapCommand[]): Promise<number> {
   const html = readFileSync(DOCUMENT_PATH, 'utf8');
-  await page.setContent(html.replace('</head>', () => `${createHostScript(commands)}</head>`));
-  await waitForMapFrame(page);
+  await page.setContent(html.replace('<head>', () => `<head>${createHostScript(commands)}`));
+  // A locator would poll on the page's main thread and add to the measured time.
+  return page.evaluate(() => window.firstFrameDuration);
 }

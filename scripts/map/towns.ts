@@ -12,8 +12,8 @@ const MIN_SEAT_POPULATION = 8000;
 const SAME_PLACE_DISTANCE_M = 5000;
 /** A foreign town appears at the zoom of a Slovak town with this fraction of its population. */
 const FOREIGN_POPULATION_WEIGHT = 0.25;
-const MIN_DISTANT_TOWN_POPULATION = 100_000;
-const BORDER_REGION_DEGREES = 1;
+const MIN_DISTANT_TOWN_POPULATION = 60_000;
+const BORDER_REGION_DEGREES = 0.3;
 
 const RANKS: (Pick<LabelData, 'kind' | 'minZoom'> & { minPopulation: number })[] = [
   { minPopulation: 80_000, kind: 'city', minZoom: 0 },

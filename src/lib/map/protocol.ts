@@ -52,7 +52,6 @@ export type MapColors = Record<
   | 'textSecondary'
   | 'inverseText'
   | 'accentText'
-  | 'accentBackground'
   | 'dangerText'
   | 'warningText'
   | 'shieldFill'
