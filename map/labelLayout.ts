@@ -11,6 +11,8 @@ import { getZoom, projectPosition } from './projection';
 const OFFSCREEN_MARGIN_PX = 150;
 const EDGE_INSET_PX = 3;
 const BUTTON_AREA_PX = 56;
+/** The app shows one button on a map card, and a column of three on a map at least this high. */
+const FULL_SCREEN_MIN_HEIGHT_PX = 400;
 const ATTRIBUTION_SIZE_PX: Point = [170, 22];
 
 export interface ViewState {
@@ -70,13 +72,14 @@ export class LabelLayout {
         return { ...label.metrics, label, anchor: toPixel(label.point) };
       });
 
+    const buttonCount = height >= FULL_SCREEN_MIN_HEIGHT_PX ? 3 : 1;
     const placements = placeLabels(candidates, {
       viewport,
       markerBoxes: obstacles
         .filter(({ point }) => isNearViewport(point))
         .map(({ point, radiusPx }) => createBox(toPixel(point), 2 * radiusPx, 2 * radiusPx)),
       controlBoxes: [
-        [width - BUTTON_AREA_PX, 0, width, BUTTON_AREA_PX],
+        [width - BUTTON_AREA_PX, 0, width, buttonCount * BUTTON_AREA_PX],
         [width - ATTRIBUTION_SIZE_PX[0], height - ATTRIBUTION_SIZE_PX[1], width, height],
       ],
       countRoadPoints: ([minX, minY, maxX, maxY]) =>

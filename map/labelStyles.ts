@@ -88,12 +88,23 @@ function drawBadge(label: LabelData, [width, height]: Point, colors: MapColors):
   return new Icon({ img: canvas, scale: 1 / devicePixelRatio });
 }
 
+const badgesByColors = new WeakMap<MapColors, Map<string, Icon>>();
+
+/** Badges are cached, because iOS limits canvas memory and frees it late. */
+function getBadge(label: LabelData, size: Point, colors: MapColors): Icon {
+  const badges = badgesByColors.get(colors) ?? new Map<string, Icon>();
+  const key = `${label.kind}:${getBadgeText(label) ?? ''}`;
+  const badge = badges.get(key) ?? drawBadge(label, size, colors);
+  badgesByColors.set(colors, badges.set(key, badge));
+  return badge;
+}
+
 function createLabelSymbol(label: LabelData, colors: MapColors): ImageStyle | undefined {
   const size = getSymbolSize(label);
   if (!size) return undefined;
   const { dotRadius, color } = DESIGNS[label.kind];
   if (dotRadius) return new Circle({ radius: dotRadius, fill: new Fill({ color: colors[color] }) });
-  if (label.kind !== 'exit' || label.exitNumber) return drawBadge(label, size, colors);
+  if (label.kind !== 'exit' || label.exitNumber) return getBadge(label, size, colors);
   return new Circle({
     radius: EXIT_DOT_SIZE_PX / 2,
     fill: new Fill({ color: colors.surface }),

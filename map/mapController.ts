@@ -74,7 +74,7 @@ export class MapController {
       const zoomDelta = (this.map.getView().getZoom() ?? 0) - getZoom(this.layoutView.resolution);
       if (Math.abs(zoomDelta) > RELAYOUT_ZOOM_DELTA) this.layOutSymbols();
     });
-    // Browser tests and the benchmark wait for this attribute.
+    // The attribute is present while the frame is complete. Tests and the benchmark wait for it.
     this.map.on('movestart', () => target.removeAttribute('data-rendered'));
     this.map.on('rendercomplete', () => target.toggleAttribute('data-rendered', true));
   }

@@ -35,7 +35,7 @@ export interface LabelSurface {
   countRoadPoints: (box: Box) => number;
 }
 
-export const MIN_REPEAT_DISTANCE_PX = 150;
+const MIN_REPEAT_DISTANCE_PX = 150;
 const ZERO_OFFSET: Point = [0, 0];
 const LABEL_GAP_PX = 5;
 const TEXT_GAP_PX = 3;

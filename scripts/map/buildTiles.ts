@@ -12,7 +12,7 @@ const TILE_SIZE_PX = 512;
 const MARGIN_PX = 700;
 
 function createIndex(geometry: Geometry): GeoJSONVT {
-  return new GeoJSONVT(geometry, { maxZoom: MAX_TILE_ZOOM, tolerance: 2 });
+  return new GeoJSONVT(geometry, { maxZoom: MAX_TILE_ZOOM, tolerance: 4 });
 }
 
 /** Cuts one geometry per layer into the tiles that the view can reach. Empty tiles are left out. */
