@@ -76,6 +76,9 @@ export function buildRoadNetwork(tables: RoadTables): RoadNetwork {
     );
 
   return {
+    roadDestinations: Object.fromEntries(
+      tables.roads.map((row) => [row.road, { A: row.destination_a, B: row.destination_b }]),
+    ),
     sections,
     exits: tables.exits
       .map((row) => ({

@@ -33,7 +33,7 @@ function checkPosts(section: SectionRow, allPosts: RoadTables['kmPosts']): void 
 
 /** Checks the rules that span rows or tables. Throws an error that names the file and line. */
 export function checkRoadTables(tables: RoadTables): void {
-  const { sections, kmPosts, exits, tunnels, chargedSections } = tables;
+  const { roads, sections, kmPosts, exits, tunnels, chargedSections } = tables;
   [...sections, ...tunnels, ...chargedSections].forEach(checkRange);
   [...kmPosts, ...exits].forEach((row) => checkKm(sections, row, row.km));
   sections.forEach((section) => checkPosts(section, kmPosts));
@@ -41,8 +41,8 @@ export function checkRoadTables(tables: RoadTables): void {
     checkKm(sections, tunnel, tunnel.km_from);
     checkKm(sections, tunnel, tunnel.km_to);
   }
-  const unknownRoadRow = chargedSections.find(
-    (row) => !sections.some((section) => section.road === row.road),
+  const unknownRoadRow = [...sections, ...chargedSections].find(
+    (row) => !roads.some(({ road }) => road === row.road),
   );
   if (unknownRoadRow) {
     throw new Error(`${unknownRoadRow.source}: unknown road "${unknownRoadRow.road}"`);

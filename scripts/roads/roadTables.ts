@@ -5,6 +5,12 @@ import { decimalColumn, readTable, textColumn, type TableRow } from '../readTabl
 
 export const ROAD_DATA_DIRECTORY = path.join(__dirname, '../../data/roads');
 
+const roadSchema = v.object({
+  road: textColumn,
+  destination_a: textColumn,
+  destination_b: textColumn,
+});
+
 const sectionSchema = v.object({
   section_id: textColumn,
   road: textColumn,
@@ -45,6 +51,7 @@ const chargedSectionSchema = v.object({
 });
 
 export interface RoadTables {
+  roads: TableRow<typeof roadSchema>[];
   sections: TableRow<typeof sectionSchema>[];
   kmPosts: TableRow<typeof kmPostSchema>[];
   exits: TableRow<typeof exitSchema>[];
@@ -54,6 +61,7 @@ export interface RoadTables {
 
 export function readRoadTables(directory = ROAD_DATA_DIRECTORY): RoadTables {
   return {
+    roads: readTable(path.join(directory, 'roads.csv'), roadSchema),
     sections: readTable(path.join(directory, 'sections.csv'), sectionSchema),
     kmPosts: readTable(path.join(directory, 'km_posts.csv'), kmPostSchema),
     exits: readTable(path.join(directory, 'exits.csv'), exitSchema),

@@ -24,6 +24,26 @@ export function getDestination(location: RoadLocation, direction: Direction): st
   return getSection(location.sectionId).destinations[direction];
 }
 
+/** Null for a road that the reference does not contain. */
+export function getRoadDestinations(road: string): Record<Direction, string> | null {
+  return roadNetwork.roadDestinations[road] ?? null;
+}
+
+/** Orders D1, D2, R1, R1a, R2, then roads that the reference does not contain. */
+export function compareRoads(firstRoad: string, secondRoad: string): number {
+  const getRank = (road: string): number =>
+    ROADS.includes(road) ? ROADS.indexOf(road) : ROADS.length;
+  return (
+    getRank(firstRoad) - getRank(secondRoad) ||
+    Number(firstRoad > secondRoad) - Number(firstRoad < secondRoad)
+  );
+}
+
+/** The distinct roads of `items`, in display order. */
+export function listRoads(items: { road: string }[]): string[] {
+  return [...new Set(items.map((item) => item.road))].sort(compareRoads);
+}
+
 export function getOppositeDirection(direction: Direction): Direction {
   return direction === 'A' ? 'B' : 'A';
 }

@@ -45,15 +45,21 @@ export interface RoadExit extends RoadLocation {
   name: string;
 }
 
-export interface Tunnel {
-  road: string;
-  name: string;
+/** Part of one road. `start` has the lower chainage, and equals `end` for a point. */
+export interface RoadSpan {
   start: RoadLocation;
   end: RoadLocation;
 }
 
+export interface Tunnel extends RoadSpan {
+  road: string;
+  name: string;
+}
+
 /** Shape of the generated road reference. */
 export interface RoadNetwork {
+  /** The destinations that name each road's directions as a whole. */
+  roadDestinations: Record<string, Record<Direction, string>>;
   sections: RoadSection[];
   exits: RoadExit[];
   tunnels: Tunnel[];

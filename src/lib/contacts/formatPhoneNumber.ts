@@ -1,0 +1,12 @@
+const DIGIT_GROUPINGS = [
+  /^(\+421)(2)(\d{2})(\d{3})(\d{3})$/,
+  /^(\+\d{3})(\d{3})(\d{3})(\d{3})$/,
+  /^(0\d{3})(\d{3})(\d{3})$/,
+  /^(\d{2})(\d{3})$/,
+];
+
+/** Groups the digits of a normalised number as is customary in Slovakia, in every language. */
+export function formatPhoneNumber(phoneNumber: string): string {
+  const match = DIGIT_GROUPINGS.map((grouping) => grouping.exec(phoneNumber)).find(Boolean);
+  return match ? match.slice(1).join(' ') : phoneNumber;
+}

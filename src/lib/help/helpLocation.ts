@@ -1,0 +1,73 @@
+import { isOutsideSlovakia } from '@/lib/geo/isOutsideSlovakia';
+import type { Position } from '@/lib/position/getPosition';
+import { locateKm } from '@/lib/road/locateKm';
+import { getSection } from '@/lib/road/network';
+import type { Direction, RoadOperator } from '@/lib/road/types';
+import { getManualDestinations, parseKm, type ManualLocation } from './manualLocation';
+
+export interface HelpRoad {
+  road: string;
+  direction: Direction | null;
+  destinations: Record<Direction, string>;
+  /** False where the letters A and B may differ from the ones that the patrol uses. */
+  hasOfficialDirection: boolean;
+  km: number | null;
+  isKmApproximate: boolean;
+  tunnelName: string | null;
+  operator: RoadOperator | null;
+}
+
+/** The location that a call, an SMS and the history report. Either part can be missing. */
+export interface HelpLocation {
+  position: Position | null;
+  helpRoad: HelpRoad | null;
+  /** The patrol's number may reach another service there. */
+  isAbroad: boolean;
+}
+
+function getManualRoad(manual: ManualLocation): HelpRoad | null {
+  const destinations = getManualDestinations(manual);
+  if (manual.road === null || destinations === null) return null;
+  const km = parseKm(manual.kmText);
+  const location = km === null ? null : locateKm(manual.road, km);
+  return {
+    road: manual.road,
+    direction: manual.direction,
+    destinations,
+    hasOfficialDirection: location !== null,
+    km,
+    isKmApproximate: false,
+    tunnelName: null,
+    operator: location && getSection(location.sectionId).operator,
+  };
+}
+
+export function getMeasuredRoad(position: Position | null): HelpRoad | null {
+  if (!position?.roadPosition) return null;
+  const { road, direction, km, sectionId } = position.roadPosition;
+  const section = getSection(sectionId);
+  return {
+    road,
+    direction,
+    destinations: section.destinations,
+    hasOfficialDirection: section.kmQuality !== 'unknown',
+    km,
+    isKmApproximate: position.isKmApproximate,
+    tunnelName: position.tunnel?.name ?? null,
+    operator: section.operator,
+  };
+}
+
+/** A road entered by hand replaces the measured one. The coordinates always stay. */
+export function getHelpLocation(
+  position: Position | null,
+  manual: ManualLocation | null,
+): HelpLocation {
+  const helpRoad = (manual && getManualRoad(manual)) ?? getMeasuredRoad(position);
+  const isAbroad = position !== null && isOutsideSlovakia(position.fix, position.fix.accuracyM);
+  return { position, helpRoad, isAbroad };
+}
+
+export function getHelpDestination({ direction, destinations }: HelpRoad): string | null {
+  return direction && destinations[direction];
+}
