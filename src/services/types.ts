@@ -27,7 +27,7 @@ export interface Dialer {
 export type SmsResult = 'sent' | 'cancelled' | 'unknown';
 
 export interface SmsComposer {
-  /** Settles after the composer closes. Rejects when it cannot open. */
+  /** Settles after the composer closes. Rejects when it cannot open, and on iOS when sending fails. */
   compose(recipient: string, text: string): Promise<SmsResult>;
 }
 

@@ -1,0 +1,37 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useStores } from '@/context/AppContext';
+import type { Coordinates } from '@/lib/geo/coordinates';
+import type { LocationAccess } from '@/lib/position/fix';
+import type { Position } from '@/lib/position/getPosition';
+import type { RoadPosition } from '@/lib/road/types';
+
+/** Changes with every fix. Prefer the narrower hooks below. */
+export function usePosition(): Position | null {
+  return useStore(useStores().position, (state) => state.position);
+}
+
+export function useLocationAccess(): LocationAccess | null {
+  return useStore(useStores().position, (state) => state.access);
+}
+
+/** Changes every 100 m. Null once a moving car's fix is stale, except in a tunnel. */
+export function useRoadPosition(): RoadPosition | null {
+  return useStore(
+    useStores().position,
+    useShallow(({ position }) =>
+      position && (!position.isOutdated || position.tunnel) ? position.roadPosition : null,
+    ),
+  );
+}
+
+/** The coordinates rounded to `fractionDigits`, so that smaller movements cause no render. */
+export function useCoordinates(fractionDigits: number): Coordinates | null {
+  const round = (degrees: number): number => Number(degrees.toFixed(fractionDigits));
+  return useStore(
+    useStores().position,
+    useShallow(
+      ({ position }) => position && { lat: round(position.fix.lat), lon: round(position.fix.lon) },
+    ),
+  );
+}
