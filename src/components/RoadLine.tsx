@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '@/theme/layout';
+import { RoadShield } from './ui/RoadShield';
+import { Typography, type TypographyProps } from './ui/Typography';
+
+interface RoadLineProps extends Pick<TypographyProps, 'variant' | 'color' | 'weight'> {
+  road: string;
+  text: string;
+}
+
+/** A road shield followed by text, such as the km and the destination. */
+export function RoadLine({
+  road,
+  text,
+  variant = 'label',
+  color = 'textSecondary',
+  weight,
+}: RoadLineProps): ReactNode {
+  return (
+    <View style={[layout.row, layout.shrink]}>
+      <RoadShield road={road} isLarge={variant !== 'label'} />
+      <Typography variant={variant} color={color} weight={weight} style={layout.shrink}>
+        {text}
+      </Typography>
+    </View>
+  );
+}
