@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ScreenFooter } from '@/components/ScreenFooter';
+import { Button } from '@/components/ui/Button';
+import { usePatrolNumbers } from '@/hooks/useContacts';
+import { EMERGENCY_NUMBER } from '@/lib/contacts/bundledContacts';
+import { formatPhoneNumber } from '@/lib/contacts/formatPhoneNumber';
+import type { HelpReport } from '@/lib/help/buildSmsText';
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens';
+import { useHelpCall } from './useHelpCall';
+import { useHelpSms } from './useHelpSms';
+
+/** The call and SMS buttons. 112 comes first after an accident, and is the only one abroad. */
+export function HelpActions({ report }: { report: HelpReport }): ReactNode {
+  const { t } = useTranslation();
+  const { phoneNumber } = usePatrolNumbers();
+  const recordAndDial = useHelpCall();
+  const { sendSms, cancelPendingSms, isLocating } = useHelpSms(recordAndDial);
+
+  function callNumber(number: string): void {
+    cancelPendingSms();
+    recordAndDial(number);
+  }
+  const callPatrol = (): void => callNumber(phoneNumber);
+  const callEmergency = (): void => callNumber(EMERGENCY_NUMBER);
+
+  const { isAbroad } = report.location;
+  const isEmergencyFirst = isAbroad || report.incidentType === 'accident';
+  const mainProps = {
+    variant: 'emergency',
+    icon: 'call',
+    maxFontScale: MAX_BAR_FONT_SCALE,
+  } as const;
+  const minorProps = { maxFontScale: MAX_BAR_FONT_SCALE, style: styles.wideButton };
+  return (
+    <ScreenFooter>
+      {isEmergencyFirst ? (
+        <Button
+          {...mainProps}
+          label={t('help.callEmergency')}
+          detail={t(isAbroad ? 'help.abroad.callDetail' : 'help.injuryQuestion')}
+          onPress={callEmergency}
+        />
+      ) : (
+        <Button
+          {...mainProps}
+          label={t('help.phonePatrol')}
+          detail={formatPhoneNumber(phoneNumber)}
+          onPress={callPatrol}
+        />
+      )}
+      {!isAbroad && (
+        <View style={styles.row}>
+          <Button
+            {...minorProps}
+            variant="secondary"
+            icon="chatbubble-outline"
+            label={t(isLocating ? 'position.locating' : 'help.sms.send')}
+            isBusy={isLocating}
+            onPress={sendSms}
+            style={styles.narrowButton}
+          />
+          {isEmergencyFirst ? (
+            <Button
+              {...minorProps}
+              variant="secondary"
+              icon="call-outline"
+              label={t('help.phonePatrol')}
+              onPress={callPatrol}
+            />
+          ) : (
+            <Button
+              {...minorProps}
+              variant="secondaryDanger"
+              icon="medkit-outline"
+              label={t('help.injuryOrFire')}
+              onPress={callEmergency}
+            />
+          )}
+        </View>
+      )}
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 10 },
+  narrowButton: { flex: 3, paddingHorizontal: 6 },
+  wideButton: { flex: 4, paddingHorizontal: 6 },
+});

@@ -1,0 +1,191 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { HeroText, HeroTitle } from '@/components/position/HeroText';
+import { Card } from '@/components/ui/Card';
+import { RoadShield } from '@/components/ui/RoadShield';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { useStores } from '@/context/AppContext';
+import { useFormatter } from '@/context/LanguageProvider';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { getRoadName } from '@/i18n/labels';
+import {
+  getManualDestinations,
+  MAX_MANUAL_KM,
+  parseKm,
+  type ManualLocation,
+} from '@/lib/help/manualLocation';
+import type { Position } from '@/lib/position/getPosition';
+import { ROADS } from '@/lib/road/network';
+import { useFontStyle } from '@/theme/fonts';
+import { layout } from '@/theme/layout';
+import { MAX_BAR_FONT_SCALE, radii, spacing, textStyles } from '@/theme/tokens';
+import { createThemedStyles, useColors } from '@/theme/useTheme';
+import { FixPanel } from './FixPanel';
+import { HeroPill } from './HeroPill';
+import { useDirectionOptions } from './useDirectionOptions';
+
+const EXAMPLE_KM = 41.5;
+
+function FieldLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Typography
+      variant="overline"
+      color="inverseTextSecondary"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+    >
+      {children}
+    </Typography>
+  );
+}
+
+interface ChoiceFieldProps {
+  label: string;
+  value: string | null;
+  onPress: () => void;
+}
+
+function ChoiceField({ label, value, onPress }: ChoiceFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.field}>
+      <FieldLabel>{label}</FieldLabel>
+      <Typography weight="medium" color="inverseText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {value ?? t('common.choose')}
+      </Typography>
+    </Touchable>
+  );
+}
+
+export function ManualLocationCard({
+  manual,
+  position,
+}: {
+  manual: ManualLocation;
+  position: Position | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const fontStyle = useFontStyle('medium');
+  const formatter = useFormatter();
+  const { overlay, helpDraft } = useStores();
+  const getDirectionOptions = useDirectionOptions();
+  const destinations = getManualDestinations(manual);
+
+  const update = (changes: Partial<ManualLocation>): void =>
+    helpDraft.setState({ manualLocation: { ...manual, ...changes } });
+
+  function showRoadOptions(): void {
+    const options = ROADS.map((road) => ({
+      label: getRoadName(road),
+      leading: <RoadShield road={road} isLarge />,
+      isSelected: road === manual.road,
+      onSelect: () => update({ road, direction: road === manual.road ? manual.direction : null }),
+    }));
+    overlay.showSheet({ title: t('help.manual.roadQuestion'), options });
+  }
+
+  function showDirectionOptions(): void {
+    if (manual.road === null || destinations === null) return showRoadOptions();
+    const options = getDirectionOptions({ road: manual.road, destinations }).map((option) => ({
+      ...option,
+      isSelected: option.direction === manual.direction,
+    }));
+    overlay.showSheet({ title: t('help.directionQuestion'), options });
+  }
+
+  function getError(): string | null {
+    if (manual.kmText.trim() === '') return null;
+    if (parseKm(manual.kmText) === null) {
+      return t('help.manual.invalidKm', {
+        max: MAX_MANUAL_KM,
+        example: formatter.formatKmValue(EXAMPLE_KM),
+      });
+    }
+    return manual.road === null ? t('help.manual.roadMissing') : null;
+  }
+  const error = getError();
+  useAnnouncement(error);
+
+  return (
+    <Card variant="hero" style={layout.stack}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <HeroTitle>{t('help.manual.title')}</HeroTitle>
+        </View>
+        {position && (
+          <HeroPill
+            icon="locate-outline"
+            label={t('help.manual.useGps')}
+            onPress={() => helpDraft.setState({ manualLocation: null })}
+          />
+        )}
+      </View>
+      <HeroText>{t('help.manual.hint')}</HeroText>
+      <View style={styles.fields}>
+        <ChoiceField label={t('road.road')} value={manual.road} onPress={showRoadOptions} />
+        <ChoiceField
+          label={t('help.manual.towards')}
+          value={manual.direction && destinations && destinations[manual.direction]}
+          onPress={showDirectionOptions}
+        />
+        <View style={styles.kmField}>
+          <View style={styles.kmLabel}>
+            <FieldLabel>{t('help.manual.km')}</FieldLabel>
+          </View>
+          <TextInput
+            aria-label={t('help.manual.kmLabel')}
+            inputMode="decimal"
+            returnKeyType="done"
+            placeholder={t('help.manual.kmPlaceholder')}
+            placeholderTextColor={colors.inverseTextSecondary}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            value={manual.kmText}
+            onChangeText={(kmText) => update({ kmText })}
+            style={[styles.kmInput, fontStyle]}
+          />
+        </View>
+      </View>
+      {error && (
+        <Typography role="alert" variant="label" color="inverseWarning">
+          {error}
+        </Typography>
+      )}
+      {position && <FixPanel position={position} />}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => {
+  const fieldBackground = {
+    borderRadius: radii.card,
+    backgroundColor: colors.inverseSurfaceRaised,
+  };
+  return {
+    fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+    field: {
+      ...fieldBackground,
+      flexGrow: 1,
+      flexShrink: 1,
+      gap: 2,
+      paddingHorizontal: spacing.md,
+      paddingVertical: 10,
+    },
+    kmField: { ...fieldBackground, flexGrow: 1, flexBasis: 76 },
+    // The input fills the field, so a tap on the label focuses it too.
+    kmLabel: { position: 'absolute', top: 10, left: spacing.md, pointerEvents: 'none' },
+    kmInput: {
+      width: '100%',
+      minHeight: 60,
+      paddingTop: 28,
+      paddingBottom: 10,
+      paddingHorizontal: spacing.md,
+      borderRadius: radii.card,
+      fontSize: textStyles.body.fontSize,
+      color: colors.inverseText,
+    },
+  };
+});

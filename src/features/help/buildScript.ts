@@ -1,0 +1,53 @@
+import { getTranslator } from '@/i18n';
+import { createFormatter } from '@/i18n/createFormatter';
+import { getColourLabel } from '@/i18n/labels';
+import type { Language } from '@/i18n/languages';
+import { formatCoordinates } from '@/lib/geo/coordinates';
+import type { HelpReport } from '@/lib/help/buildSmsText';
+import { getHelpDestination, type HelpLocation } from '@/lib/help/helpLocation';
+import { findNearestExit } from '@/lib/road/exits';
+
+function getLocationLines(
+  { helpRoad, position }: HelpLocation,
+  language: Language,
+): (string | null)[] {
+  const t = getTranslator(language);
+  const gpsLine = position && t('script.gps', { coordinates: formatCoordinates(position.fix) });
+  if (!helpRoad) return [gpsLine ?? t('script.positionUnknown')];
+
+  const { road, km, isKmApproximate, tunnelName } = helpRoad;
+  const destination = getHelpDestination(helpRoad);
+  const roadLines = [
+    t('script.road', { road }),
+    destination && t('script.direction', { destination }),
+  ];
+  if (tunnelName) return [...roadLines, t('script.tunnel', { name: tunnelName })];
+  if (km !== null) {
+    const kmText = createFormatter(language, 'metric').formatKmValue(km);
+    return [
+      ...roadLines,
+      t(isKmApproximate ? 'script.approximateKm' : 'script.km', { km: kmText }),
+    ];
+  }
+  const isCurrentRoad = position?.roadPosition?.road === road && !position.isOutdated;
+  const exit =
+    isCurrentRoad && position.roadPosition ? findNearestExit(position.roadPosition) : null;
+  return [...roadLines, exit && t('script.nearExit', { name: exit.name }), gpsLine];
+}
+
+/**
+ * The sentences for the dispatcher, in the order asked: road, direction, km, incident, vehicle.
+ * The same report gives the same number of lines in every language.
+ */
+export function buildScript(
+  { location, incidentType, vehicle }: HelpReport,
+  language: Language,
+): string[] {
+  const t = getTranslator(language);
+  return [
+    ...getLocationLines(location, language),
+    t(`script.incident.${incidentType ?? 'other'}`),
+    vehicle?.colour ? t('script.colour', { colour: getColourLabel(t, vehicle.colour) }) : null,
+    vehicle && t('script.plate', { plate: vehicle.plate }),
+  ].filter((line) => line !== null);
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '@/components/ui/Card';
+import { ListItem, type ListItemProps } from '@/components/ui/ListItem';
+import { useActiveRestrictions } from '@/hooks/useActiveRestrictions';
+import { useFeed } from '@/hooks/useFeed';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useSyncLabel } from '@/hooks/useSyncLabel';
+import { joinParts } from '@/lib/format/text';
+import { useItemsAhead } from './useItemsAhead';
+
+export function RestrictionBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const feed = useFeed('restrictions');
+  const syncLabel = useSyncLabel(feed);
+  const activeRestrictions = useActiveRestrictions();
+  const aheadCount = useItemsAhead(activeRestrictions)?.routeItems.length;
+
+  function getContent(): ListItemProps {
+    if (feed.syncedAt === null) {
+      return feed.isSyncing
+        ? {
+            icon: 'sync-outline',
+            tone: 'neutral',
+            title: t('home.checkingTraffic'),
+            subtitle: t('common.loading'),
+          }
+        : {
+            icon: 'cloud-offline-outline',
+            tone: 'warning',
+            title: t('home.trafficUnknown'),
+            subtitle: t('home.trafficUnknownHint'),
+          };
+    }
+    if (activeRestrictions.length > 0) {
+      const aheadLabel =
+        aheadCount !== undefined &&
+        (aheadCount > 0 ? t('home.aheadCount', { number: aheadCount }) : t('home.noneAhead'));
+      const title = t('traffic.activeRestrictions', { count: activeRestrictions.length });
+      return {
+        icon: 'warning-outline',
+        tone: 'danger',
+        title,
+        subtitle: joinParts([aheadLabel, syncLabel]),
+      };
+    }
+    return feed.rejectedCount > 0
+      ? {
+          icon: 'alert-circle-outline',
+          tone: 'warning',
+          title: t('traffic.incompleteTitle'),
+          subtitle: syncLabel,
+        }
+      : { icon: 'checkmark', tone: 'success', title: t('traffic.emptyTitle'), subtitle: syncLabel };
+  }
+
+  return (
+    <ListCard>
+      <ListItem
+        {...getContent()}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Traffic' })}
+      />
+    </ListCard>
+  );
+}
