@@ -8,6 +8,8 @@ import type { SystemStore } from './systemStore';
 
 const DEFAULT_INTERVAL_MS = 3 * SECOND_MS;
 const FREQUENT_INTERVAL_MS = SECOND_MS;
+/** Android's quick settings switch the GPS without the app leaving the foreground. */
+const ACCESS_CHECK_INTERVAL_MS = 3 * SECOND_MS;
 const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface PositionState {
@@ -60,12 +62,14 @@ export function createPositionStore(location: LocationService, system: SystemSto
     stopWatch?.();
     stopWatch = null;
     if (!isStarted || !system.getState().isForeground) return;
-    if (!isLocationAvailable(store.getState().access)) return;
     const ageTimer = setInterval(getCurrentPosition, intervalMs);
-    const stopFixes = location.watchFixes(intervalMs, handleFix);
+    const accessTimer = setInterval(() => void checkAccess(), ACCESS_CHECK_INTERVAL_MS);
+    const isAvailable = isLocationAvailable(store.getState().access);
+    const stopFixes = isAvailable ? location.watchFixes(intervalMs, handleFix) : null;
     stopWatch = () => {
       clearInterval(ageTimer);
-      stopFixes();
+      clearInterval(accessTimer);
+      stopFixes?.();
     };
   }
 
@@ -74,6 +78,11 @@ export function createPositionStore(location: LocationService, system: SystemSto
     store.setState({ access });
     setTrack(isLocationAvailable(access) ? track : EMPTY_TRACK);
     restartWatch();
+  }
+
+  async function checkAccess(): Promise<void> {
+    const access = await location.getAccess().catch(() => null);
+    if (access && access !== store.getState().access) await applyAccess(Promise.resolve(access));
   }
 
   function handleResume(): void {

@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const rootConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source and node_modules lie above this project root.
+config.watchFolders = [path.join(__dirname, '..')];
+config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
+
+module.exports = config;
