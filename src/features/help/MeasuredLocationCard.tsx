@@ -23,7 +23,14 @@ function DirectionQuestion({ helpRoad }: { helpRoad: HelpRoad }): ReactNode {
   return (
     <View style={layout.columns}>
       {getDirectionOptions(helpRoad).map(({ direction, label, onSelect }) => (
-        <Button key={direction} label={label} onPress={onSelect} style={layout.fill} />
+        <Button
+          key={direction}
+          variant="inverse"
+          icon="arrow-forward"
+          label={label}
+          onPress={onSelect}
+          style={layout.fill}
+        />
       ))}
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
-import { radii } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 import { useColors } from '@/theme/useTheme';
 
 const WIDTH = 320;
@@ -103,5 +103,10 @@ export function CorridorDiagram(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: WIDTH / HEIGHT, overflow: 'hidden', borderRadius: radii.card },
+  frame: {
+    aspectRatio: WIDTH / HEIGHT,
+    marginTop: spacing.md,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
 });
