@@ -1,3 +1,6 @@
+// Tests expect the same times on every machine, and a zone other than UTC exposes a missing offset.
+process.env.TZ = 'Europe/Bratislava';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -11,6 +14,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const createProject = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test-support/jestSetup.ts'],
