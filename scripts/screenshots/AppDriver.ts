@@ -30,22 +30,31 @@ export class AppDriver {
     private readonly language: Language = 'en',
   ) {}
 
-  /** Starts the app with the sample records, after the safety notice unless `setup` says otherwise. */
-  async launchApp({ controls, records, settings }: AppSetup = {}): Promise<void> {
-    const storedRecords = {
+  /** Fills the storage of the next launch: the sample records, an accepted notice and `otherEntries`. */
+  async storeRecords(
+    { records, settings }: AppSetup,
+    otherEntries: Record<string, string> = {},
+  ): Promise<void> {
+    const recordEntries = Object.entries({
       ...SAMPLE_RECORDS,
       ...records,
       settings: { ...INITIAL_RECORDS.settings, safetyAccepted: true, ...settings },
-    };
-    const entries = Object.entries(storedRecords).map(([name, data]) => ({
-      key: `user/${name}`,
-      value: typeof data === 'string' ? data : serializeRecord(data),
-    }));
-    await this.page.addInitScript((storageEntries) => {
-      if (window !== window.top || localStorage.length > 0) return;
-      for (const { key, value } of storageEntries) localStorage.setItem(key, value);
-    }, entries);
-    await this.page.goto(`/?${new URLSearchParams({ ...controls, panel: 'hidden' })}`);
+    }).map(
+      ([name, data]) =>
+        [`user/${name}`, typeof data === 'string' ? data : serializeRecord(data)] as const,
+    );
+    await this.page.addInitScript(
+      (entries) => {
+        if (window !== window.top || localStorage.length > 0) return;
+        for (const [key, value] of entries) localStorage.setItem(key, value);
+      },
+      [...recordEntries, ...Object.entries(otherEntries)],
+    );
+  }
+
+  async launchApp(setup: AppSetup = {}): Promise<void> {
+    await this.storeRecords(setup);
+    await this.page.goto(`/?${new URLSearchParams({ ...setup.controls, panel: 'hidden' })}`);
   }
 
   async openState(state: AppState): Promise<void> {
