@@ -1,4 +1,4 @@
-import { getBearing, getDistanceM } from '@/lib/geo/coordinates';
+import { getDistanceM } from '@/lib/geo/coordinates';
 import { findRoadCandidates, findRoadPosition } from '@/lib/road/findRoadPosition';
 import { getDistanceAhead } from '@/lib/road/network';
 import { getSpanEnds } from '@/lib/road/spans';
@@ -6,12 +6,18 @@ import { findTunnel } from '@/lib/road/tunnels';
 import type { Direction, RoadPosition, Tunnel } from '@/lib/road/types';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import type { Fix } from './fix';
+import {
+  exceedsWalkingSpeed,
+  getDrivingHeading,
+  getIntervalMs,
+  isImpossibleJump,
+  reportsDrivingSpeed,
+} from './movement';
 
-export const MOVING_SPEED_KMH = 10;
+export { MOVING_SPEED_KMH } from './movement';
+
 const MAX_ROAD_ACCURACY_M = 300;
-const MIN_PAIR_DISTANCE_M = 50;
 const MAX_PAIR_INTERVAL_MS = 30 * SECOND_MS;
-const MAX_POSSIBLE_SPEED_KMH = 300;
 const MAX_RESUME_DISTANCE_M = 300;
 const MAX_RESUME_INTERVAL_MS = HOUR_MS;
 /** A moving car covers up to this distance between its last fix and a tunnel's portal. */
@@ -36,7 +42,7 @@ export interface Track {
 
 export const EMPTY_TRACK: Track = { fixes: [], outlier: null, isMoving: false, course: null };
 
-export function isAccurateForRoad(fix: Fix): boolean {
+function isAccurateForRoad(fix: Fix): boolean {
   return (fix.accuracyM ?? 0) <= MAX_ROAD_ACCURACY_M;
 }
 
@@ -55,43 +61,6 @@ export function findTrackTunnel(track: Track, position: RoadPosition): Tunnel | 
     position,
     track.isMoving ? MOVING_TUNNEL_APPROACH_KM : STATIONARY_TUNNEL_APPROACH_KM,
   );
-}
-
-/** A clock that was set back counts as the same interval forwards. */
-function getIntervalMs(from: Fix, to: Fix): number {
-  return Math.abs(to.timestamp - from.timestamp);
-}
-
-function getSpeedKmh(distanceM: number, intervalMs: number): number {
-  return (distanceM / Math.max(intervalMs, SECOND_MS)) * 3600;
-}
-
-function getCombinedAccuracyM(from: Fix, to: Fix): number {
-  return (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
-}
-
-function isImpossibleJump(from: Fix, to: Fix): boolean {
-  const certainDistanceM = getDistanceM(from, to) - getCombinedAccuracyM(from, to);
-  return getSpeedKmh(certainDistanceM, getIntervalMs(from, to)) > MAX_POSSIBLE_SPEED_KMH;
-}
-
-function reportsLowSpeed(fix: Fix): boolean {
-  return fix.speedKmh !== null && fix.speedKmh <= MOVING_SPEED_KMH;
-}
-
-function exceedsWalkingSpeed(from: Fix, to: Fix): boolean {
-  return getSpeedKmh(getDistanceM(from, to), getIntervalMs(from, to)) > MOVING_SPEED_KMH;
-}
-
-/** The heading from the newest earlier fix that is far enough, or null unless a car drove it. */
-function getDrivingHeading(earlierFixes: Fix[], fix: Fix): number | null {
-  const origin = earlierFixes.find(
-    (earlier) =>
-      getDistanceM(earlier, fix) >=
-      Math.max(MIN_PAIR_DISTANCE_M, getCombinedAccuracyM(earlier, fix)),
-  );
-  if (!origin || (reportsLowSpeed(origin) && reportsLowSpeed(fix))) return null;
-  return exceedsWalkingSpeed(origin, fix) ? getBearing(origin, fix) : null;
 }
 
 function hasPassedThroughTunnel(track: Track, fix: Fix): boolean {
@@ -118,7 +87,7 @@ function keepsCourse(track: Track, fix: Fix): boolean {
 }
 
 function getDrivenCourse(fix: Fix, heading: number, previous: Course | null): Course | null {
-  const position = findRoadPosition(fix, heading);
+  const position = findRoadPosition(fix, heading, previous?.road);
   if (!position) return null;
   // A heading across the road, as on a slip road, says nothing about the direction.
   const isUnchanged = position.direction === null && position.road === previous?.road;
@@ -135,17 +104,30 @@ function acceptFix(track: Track, fix: Fix): Track {
   return {
     fixes: [fix, ...earlierFixes],
     outlier: null,
-    isMoving: fix.speedKmh === null ? isDriving : !reportsLowSpeed(fix),
+    isMoving: fix.speedKmh === null ? isDriving : reportsDrivingSpeed(fix),
     course:
       heading !== null && isAccurateForRoad(fix) ? getDrivenCourse(fix, heading, course) : course,
   };
 }
 
+/** A larger step back in time means that the clock was set back. */
+function isDeliveredLate(lastFix: Fix, fix: Fix): boolean {
+  return fix.timestamp < lastFix.timestamp && getIntervalMs(lastFix, fix) <= MAX_PAIR_INTERVAL_MS;
+}
+
 export function addFix(track: Track, fix: Fix): Track {
   const [lastFix] = track.fixes;
-  if (!lastFix || !isImpossibleJump(lastFix, fix)) return acceptFix(track, fix);
-  if (!track.outlier || isImpossibleJump(track.outlier, fix)) return { ...track, outlier: fix };
-  return acceptFix(acceptFix(EMPTY_TRACK, track.outlier), fix);
+  if (!lastFix) return acceptFix(track, fix);
+  if (!isImpossibleJump(lastFix, fix)) {
+    // A late fix is not the current position, but it can be the origin of the next heading.
+    if (isDeliveredLate(lastFix, fix)) return { ...track, fixes: [lastFix, fix] };
+    return acceptFix(track, fix);
+  }
+
+  const { outlier } = track;
+  if (!outlier || isImpossibleJump(outlier, fix)) return { ...track, outlier: fix };
+  const course = getDistanceM(lastFix, outlier) <= MAX_RESUME_DISTANCE_M ? track.course : null;
+  return acceptFix({ ...EMPTY_TRACK, fixes: [outlier], course }, fix);
 }
 
 /** Earlier fixes are dropped, so only new movement can override the choice. */

@@ -11,7 +11,9 @@ import { getPointBearing, getPointCoordinates, getPointKm } from './roadPoints';
 import { getSectionLocation } from './sectionLocation';
 import { COORDINATE_SCALE, type Direction, type RoadPosition, type RoadSection } from './types';
 
-export const MAX_ROAD_DISTANCE_M = 300;
+const MAX_ROAD_DISTANCE_M = 300;
+/** RoadKm points are 100 m apart, so the nearest one can belong to a road that runs alongside. */
+const ROAD_CHANGE_MARGIN_M = 75;
 const MAX_HEADING_DEVIATION_DEGREES = 50;
 /** Small leaves shorten the linear part of each query, which dominates without a JIT compiler. */
 const INDEX_NODE_SIZE = 16;
@@ -60,7 +62,7 @@ function findNearestPointPerRoad(coordinates: Coordinates, radiusM: number): Nea
       nearestByRoad.set(section.road, { section, pointIndex, distanceM });
     }
   }
-  return [...nearestByRoad.values()].sort((first, second) => first.distanceM - second.distanceM);
+  return [...nearestByRoad.values()];
 }
 
 function getDirection(point: NearestPoint, headingDegrees: number): Direction | null {
@@ -70,27 +72,39 @@ function getDirection(point: NearestPoint, headingDegrees: number): Direction | 
   return null;
 }
 
+function getRoadPosition(point: NearestPoint, headingDegrees: number | null): RoadPosition {
+  const { sectionId, road, chainage, km } = getSectionLocation(
+    point.section,
+    getPointKm(point.section, point.pointIndex),
+  );
+  const direction = headingDegrees === null ? null : getDirection(point, headingDegrees);
+  return { sectionId, road, chainage, km, direction };
+}
+
 /** The nearest position on each road within `radiusM`, nearest road first. */
 export function findRoadCandidates(
   coordinates: Coordinates,
   headingDegrees: number | null = null,
   radiusM = MAX_ROAD_DISTANCE_M,
 ): RoadPosition[] {
-  return findNearestPointPerRoad(coordinates, radiusM).map((point) => {
-    const { sectionId, road, chainage, km } = getSectionLocation(
-      point.section,
-      getPointKm(point.section, point.pointIndex),
-    );
-    const direction = headingDegrees === null ? null : getDirection(point, headingDegrees);
-    return { sectionId, road, chainage, km, direction };
-  });
+  return findNearestPointPerRoad(coordinates, radiusM)
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map((point) => getRoadPosition(point, headingDegrees));
 }
 
-/** The nearest road within 300 m that matches `headingDegrees`, else the nearest road, else null. */
+/**
+ * The nearest road within 300 m that matches `headingDegrees`, else the nearest road, else null.
+ * `currentRoad` counts as the nearest unless another road is more than 75 m nearer.
+ */
 export function findRoadPosition(
   coordinates: Coordinates,
   headingDegrees: number | null = null,
+  currentRoad: string | null = null,
 ): RoadPosition | null {
-  const candidates = findRoadCandidates(coordinates, headingDegrees);
+  const getSortKey = ({ section, distanceM }: NearestPoint): number =>
+    section.road === currentRoad ? distanceM - ROAD_CHANGE_MARGIN_M : distanceM;
+  const candidates = findNearestPointPerRoad(coordinates, MAX_ROAD_DISTANCE_M)
+    .sort((first, second) => getSortKey(first) - getSortKey(second))
+    .map((point) => getRoadPosition(point, headingDegrees));
   return candidates.find((candidate) => candidate.direction !== null) ?? candidates[0] ?? null;
 }

@@ -1,8 +1,8 @@
 import { hasCoordinates } from '@/lib/geo/coordinates';
 import { findRoadCandidates } from './findRoadPosition';
-import { getDestination, getRoadDestinations, getRoadSections, getSection } from './network';
+import { getDestination, getRoadDestinations, getRoadSections } from './network';
 import { getSectionLocation } from './sectionLocation';
-import type { Direction, RoadLocation, RoadSpan } from './types';
+import type { Direction, RoadLocation, RoadSection, RoadSpan } from './types';
 
 /** Rest areas and camera masts stand further from the centre line than a car does. */
 const MAX_ITEM_DISTANCE_M = 600;
@@ -11,18 +11,28 @@ export type RoadFeedItem = { road: string; lat?: number | null; lon?: number | n
   { km: number } | { kmFrom: number; kmTo: number }
 );
 
-function locateByKm(road: string, kmFrom: number, kmTo: number): RoadSpan | null {
-  const [lowKm, highKm] = [Math.min(kmFrom, kmTo), Math.max(kmFrom, kmTo)];
-  const sections = getRoadSections(road).filter(
+/** The part of a range that lies on `sections`. `getOffset` converts a section's km to the range's scale. */
+function clipRange(
+  sections: RoadSection[],
+  ends: [number, number],
+  getOffset: (section: RoadSection) => number,
+): RoadSpan | null {
+  const [low, high] = [Math.min(...ends), Math.max(...ends)];
+  const overlappingSections = sections.filter(
     (section) =>
-      section.kmQuality !== 'unknown' && section.kmFrom <= highKm && section.kmTo >= lowKm,
+      section.kmFrom + getOffset(section) <= high && section.kmTo + getOffset(section) >= low,
   );
-  const [first, last] = [sections[0], sections.at(-1)];
+  const [first, last] = [overlappingSections[0], overlappingSections.at(-1)];
   if (!first || !last) return null;
   return {
-    start: getSectionLocation(first, Math.max(lowKm, first.kmFrom)),
-    end: getSectionLocation(last, Math.min(highKm, last.kmTo)),
+    start: getSectionLocation(first, Math.max(low - getOffset(first), first.kmFrom)),
+    end: getSectionLocation(last, Math.min(high - getOffset(last), last.kmTo)),
   };
+}
+
+function locateByKm(road: string, kmFrom: number, kmTo: number): RoadSpan | null {
+  const sections = getRoadSections(road).filter(({ kmQuality }) => kmQuality !== 'unknown');
+  return clipRange(sections, [kmFrom, kmTo], () => 0);
 }
 
 function locateByCoordinates({ road, lat = null, lon = null }: RoadFeedItem): RoadLocation | null {
@@ -32,15 +42,13 @@ function locateByCoordinates({ road, lat = null, lon = null }: RoadFeedItem): Ro
   return candidates.find((candidate) => candidate.road === road) ?? null;
 }
 
-/** The span from `anchor` over the signed `lengthKm`, limited to the anchor's section. */
-function extendLocation(anchor: RoadLocation, lengthKm: number): RoadSpan {
-  const section = getSection(anchor.sectionId);
-  const otherKm = anchor.chainage - section.chainageOffset + lengthKm;
-  const other = getSectionLocation(
-    section,
-    Math.min(Math.max(otherKm, section.kmFrom), section.kmTo),
+/** The span from `anchor` over the signed `lengthKm`, limited to the built parts of the road. */
+function extendLocation({ road, chainage }: RoadLocation, lengthKm: number): RoadSpan | null {
+  return clipRange(
+    getRoadSections(road),
+    [chainage, chainage + lengthKm],
+    (section) => section.chainageOffset,
   );
-  return lengthKm < 0 ? { start: other, end: anchor } : { start: anchor, end: other };
 }
 
 function computeSpan(item: RoadFeedItem): RoadSpan | null {
