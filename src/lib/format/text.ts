@@ -1,5 +1,9 @@
-/** A flag, or a code point with its combining marks, skin tones and joined emoji. Hermes has no Intl.Segmenter. */
-const GRAPHEME = /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gsu;
+/**
+ * A flag, or a code point with its combining marks, skin tones, tag characters and joined emoji.
+ * Hermes has no Intl.Segmenter.
+ */
+const GRAPHEME =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*/gsu;
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();

@@ -5,7 +5,9 @@ import type { IncidentType, VehicleProfile } from '@/lib/records/types';
 import { MINUTE_MS } from '@/lib/time';
 import { getHelpDestination, type HelpLocation, type HelpRoad } from './helpLocation';
 
-export const MAX_SMS_LENGTH = 160;
+const MAX_SMS_LENGTH = 160;
+/** A fifth digit would push the km out of the first SMS segment. */
+const MAX_ACCURACY_IN_METRES = 9999;
 
 export interface HelpReport {
   location: HelpLocation;
@@ -17,10 +19,16 @@ function joinWords(words: (string | null | undefined | false)[]): string {
   return joinParts(words, ' ');
 }
 
+function formatAccuracy(accuracyM: number): string {
+  return accuracyM <= MAX_ACCURACY_IN_METRES
+    ? `±${Math.ceil(accuracyM)}m`
+    : `±${Math.ceil(accuracyM / 1000)}km`;
+}
+
 function formatGps({ fix, ageMs, isStale }: Position): string {
   return joinWords([
     `GPS ${formatCoordinates(fix, ',')}`,
-    fix.accuracyM !== null && `±${Math.ceil(fix.accuracyM)}m`,
+    fix.accuracyM !== null && formatAccuracy(fix.accuracyM),
     isStale && `AGE ${Math.max(1, Math.round(ageMs / MINUTE_MS))}min`,
   ]);
 }

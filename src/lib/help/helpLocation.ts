@@ -42,7 +42,7 @@ function getManualRoad(manual: ManualLocation): HelpRoad | null {
   };
 }
 
-export function getMeasuredRoad(position: Position | null): HelpRoad | null {
+function getMeasuredRoad(position: Position | null): HelpRoad | null {
   if (!position?.roadPosition) return null;
   const { road, direction, km, sectionId } = position.roadPosition;
   const section = getSection(sectionId);

@@ -4,7 +4,7 @@ export const MAX_PLATE_LENGTH = 10;
 export type PlateError = 'length' | 'characters';
 
 const TYPOGRAPHIC_DASHES = /[\u2010-\u2015\u2212]/g;
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060]/g;
+const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 
 export function parsePlate(text: string): { plate: string } | { error: PlateError } {
   const plate = text
