@@ -98,7 +98,14 @@ export function createRecordStore(
     unreadRecords.clear();
     unsavedNames.clear();
     store.setState({ ...INITIAL_RECORDS, fault: null });
-    return enqueue(() => pendingWork.then(() => storage.removeAll()));
+    return enqueue(async () => {
+      await pendingWork;
+      await storage.removeAll();
+      // A sync queued before the reset may have saved a later update, which is now removed too.
+      RECORD_NAMES.filter((name) => store.getState()[name] !== INITIAL_RECORDS[name]).forEach(
+        (name) => unsavedNames.add(name),
+      );
+    });
   }
 
   return {
