@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { KM_QUALITIES, ROAD_OPERATORS } from '@/lib/road/types';
 import { decimalColumn, readTable, textColumn, type TableRow } from '../readTable';
 
-export const ROAD_DATA_DIRECTORY = path.join(__dirname, '../../data/roads');
+const ROAD_DATA_DIRECTORY = path.join(__dirname, '../../data/roads');
 
 const roadSchema = v.object({
   road: textColumn,
