@@ -1,5 +1,5 @@
 /** Android cannot read back a stored value above about 2 MB, and user records share its 6 MB. */
-export const MAX_CACHE_BYTES = 1_500_000;
+const MAX_CACHE_BYTES = 1_500_000;
 /** Room for the cache's own fields and for the separators between entries. */
 const ENVELOPE_BYTES = 1000;
 
