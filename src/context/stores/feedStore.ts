@@ -59,12 +59,16 @@ export function createFeedStore(
     });
   }
 
-  async function syncEndpoint(endpoint: FeedEndpoint, staleTime: number): Promise<void> {
+  async function syncEndpoint(endpoint: FeedEndpoint, staleTimeMs: number): Promise<void> {
     const queryKey = getFeedQueryKey(endpoint);
     const previousSyncTime = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+    // After the clock is set back, the library would count the list as fresh until it catches up.
+    if ((previousSyncTime ?? 0) > Date.now()) {
+      void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    }
     await queryClient.fetchQuery({
       queryKey,
-      staleTime,
+      staleTime: staleTimeMs,
       queryFn: async ({ signal }) =>
         parseFeed(endpoint, await feedClient.fetchBody(endpoint, signal)),
     });
