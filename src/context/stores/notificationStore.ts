@@ -30,13 +30,15 @@ export function createNotificationStore(
   const store = createStore<NotificationState>(() => ({ notice: null, isEnabling: false }));
   const { push } = services;
   const getSettings = (): Settings => records.getState().settings;
+  let stopCount = 0;
 
   async function register(): Promise<NotificationNotice | null> {
+    const initialStopCount = stopCount;
     if (!(await services.notifications.requestPermission())) return 'refused';
     await push.register(getTopics(getSettings()));
-    // The user may have reset the app while the registration was pending.
-    if (getSettings().safetyAccepted) records.updateSettings({ notificationsEnabled: true });
-    else await push.unregister();
+    // Reset stops this store, which can happen while the registration is pending.
+    if (stopCount === initialStopCount) records.updateSettings({ notificationsEnabled: true });
+    else if (!getSettings().notificationsEnabled) await push.unregister();
     return null;
   }
 
@@ -74,6 +76,7 @@ export function createNotificationStore(
         await services.notifications.show(message).catch(checkPermission);
     });
     return () => {
+      stopCount++;
       stopResume();
       stopMessages();
       store.setState(store.getInitialState());
