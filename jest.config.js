@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Tests expect the same times on every machine, and a zone other than UTC exposes a missing offset.
 process.env.TZ = 'Europe/Bratislava';
 
@@ -31,4 +33,6 @@ const createProject = (platform) => ({
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the run time on a machine with two.
+  maxWorkers: Math.min(availableParallelism(), 4),
 };

@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/lib/time';
 import {
-  advanceTime,
   arriveAt,
   D1_KM_41,
-  fireElementEvent,
   getControl,
   getRowTexts,
   getRowTitles,
@@ -12,10 +10,12 @@ import {
   openTab,
   phone,
   press,
+  pressChip,
   pullToRefresh,
   queryControl,
   setOnline,
   setUpFeedServer,
+  skipTime,
 } from '../support';
 
 setUpFeedServer();
@@ -23,7 +23,7 @@ setUpFeedServer();
 test('check 6: offline traffic', async () => {
   await launchApp();
   await setOnline(false);
-  await advanceTime(12 * MINUTE_MS);
+  await skipTime(12 * MINUTE_MS);
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 
   await openTab('Traffic');
@@ -43,9 +43,9 @@ test('check 7: ended restriction', async () => {
   await pullToRefresh();
 
   expect(getControl(description)).toHaveTextContent(/Ended/);
-  await advanceTime(49 * MINUTE_MS);
+  await skipTime(49 * MINUTE_MS);
   expect(getControl(description)).toHaveTextContent(/Ended/);
-  await advanceTime(2 * MINUTE_MS);
+  await skipTime(2 * MINUTE_MS);
   expect(queryControl(description)).toBeNull();
 });
 
@@ -79,7 +79,7 @@ test.each([
     await arriveAt({ road: 'D1', km: 80 }, direction);
 
     await press('Rest areas');
-    await fireElementEvent(screen.getByRole('checkbox', { name: 'EV charging' }), 'press');
+    await pressChip('EV charging');
 
     expect(getRowTitles()).toEqual([...ahead, 'Behind you', ...behind]);
     expect(getRowTexts()[0]).toContain(`${firstDistance} | ahead`);

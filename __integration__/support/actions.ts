@@ -49,3 +49,8 @@ export async function resetApp(): Promise<void> {
   await openTab('Settings');
   await press('Reset app', 'Delete everything');
 }
+
+/** Presses a filter or a choice whose text also occurs in the rows below it. */
+export function pressChip(name: string): Promise<void> {
+  return fireElementEvent(screen.getByRole(/^(checkbox|radio)$/, { name }), 'press');
+}

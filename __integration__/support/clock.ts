@@ -5,6 +5,7 @@ import { phone } from './phone';
 
 /** The longest chain of render, effect and zero-delay timer is the launch. */
 const SETTLE_ROUND_COUNT = 6;
+const CLOCK_TICK_MS = 10 * SECOND_MS;
 
 async function runTimers(durationMs: number): Promise<void> {
   jest.advanceTimersByTime(durationMs);
@@ -35,4 +36,10 @@ export function advanceTime(durationMs: number): Promise<void> {
 /** Changes the time of day without running any timer. */
 export function shiftClock(offsetMs: number): void {
   jest.setSystemTime(Date.now() + offsetMs);
+}
+
+/** Lets `durationMs` pass, but runs only the timers of its last 10 s: one tick of the app's clock. */
+export function skipTime(durationMs: number): Promise<void> {
+  shiftClock(durationMs - CLOCK_TICK_MS);
+  return advanceTime(CLOCK_TICK_MS);
 }

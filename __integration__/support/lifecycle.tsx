@@ -19,9 +19,11 @@ export async function launchApp(records: StoredRecords = {}): Promise<void> {
 
 /** Ends the process, with its pending timers, and starts the app again after `downtimeMs`. */
 export async function restartApp(downtimeMs = 0): Promise<void> {
+  const restartTime = Date.now() + downtimeMs;
   screen.unmount();
+  // This also resets the fake clock.
   jest.clearAllTimers();
-  shiftClock(downtimeMs);
+  jest.setSystemTime(restartTime);
   await startApp();
 }
 

@@ -30,8 +30,11 @@ export function createFix(point: RoadPoint | Coordinates, overrides: Partial<Fix
 }
 
 /** One fix, which gives no direction of travel. */
-export function emitFix(point: RoadPoint | Coordinates, overrides?: Partial<Fix>): Promise<void> {
-  return runAction(() => phone.location.emitFix(createFix(point, overrides)));
+export function deliverFix(
+  point: RoadPoint | Coordinates,
+  overrides?: Partial<Fix>,
+): Promise<void> {
+  return runAction(() => phone.location.deliverFix(createFix(point, overrides)));
 }
 
 /** Two fixes 100 m apart, so the direction is known. The car stops unless `overrides` has a speed. */
@@ -43,8 +46,8 @@ export function arriveAt(
   const origin = getPointCoordinates(point, direction === 'A' ? -0.1 : 0.1);
   const timestamp = Date.now() - 4 * SECOND_MS;
   return runAction(() => {
-    phone.location.emitFix(createFix(origin, { speedKmh: 90, timestamp }));
-    phone.location.emitFix(createFix(point, overrides));
+    phone.location.deliverFix(createFix(origin, { speedKmh: 90, timestamp }));
+    phone.location.deliverFix(createFix(point, overrides));
   });
 }
 

@@ -14,16 +14,18 @@ export function queryControl(name: string | RegExp): ScreenElement | null {
   return screen.queryByRole(CONTROL_ROLES, { name });
 }
 
-/** The texts inside `element`, joined with " | ". */
-export function getElementText(element: ScreenElement): string {
-  return within(element)
-    .queryAllByText(/./)
-    .map((text) => text.children.map(getNodeText).join('').replace(/\s/g, ' '))
-    .join(' | ');
-}
-
 function getNodeText(node: ScreenElement | string): string {
   return typeof node === 'string' ? node : node.children.map(getNodeText).join('');
+}
+
+/** Non-breaking spaces become plain ones. */
+function joinTexts(texts: ScreenElement[]): string {
+  return texts.map(getNodeText).join(' | ').replace(/\s/g, ' ');
+}
+
+/** The texts inside `element`, joined with " | ". */
+export function getElementText(element: ScreenElement): string {
+  return joinTexts(within(element).queryAllByText(/./));
 }
 
 /** Everything that a screen reader can reach at the moment. */
@@ -31,16 +33,32 @@ export function getScreenText(): string {
   return getElementText(screen.root);
 }
 
-/** The drawn rows of the visible list, top first. FlashList recycles cells in any order. */
-export function getRows(): ScreenElement[] {
-  return screen.root
-    .findAll(({ type, props }) => typeof type === 'string' && typeof props.index === 'number')
-    .filter((cell) => within(cell).queryAllByText(/./).length > 0)
-    .sort((first, second) => first.props.index - second.props.index);
+function findAncestor(
+  element: ScreenElement,
+  isMatch: (ancestor: ScreenElement) => boolean,
+): ScreenElement | null {
+  const { parent } = element;
+  return parent === null || isMatch(parent) ? parent : findAncestor(parent, isMatch);
 }
 
+/** The texts of each visible FlashList cell. A cell has the `index` of its row. */
+function getTextsByCell(): Map<ScreenElement, ScreenElement[]> {
+  const textsByCell = new Map<ScreenElement, ScreenElement[]>();
+  for (const text of screen.queryAllByText(/./)) {
+    const cell = findAncestor(
+      text,
+      ({ type, props }) => String(type) === 'View' && 'index' in props,
+    );
+    if (cell) textsByCell.set(cell, [...(textsByCell.get(cell) ?? []), text]);
+  }
+  return textsByCell;
+}
+
+/** The drawn rows of the visible list, top first. FlashList recycles its cells in any order. */
 export function getRowTexts(): string[] {
-  return getRows().map(getElementText);
+  return [...getTextsByCell()]
+    .sort(([first], [second]) => first.props.index - second.props.index)
+    .map(([, texts]) => joinTexts(texts));
 }
 
 /** The first text of each row. */
@@ -54,4 +72,12 @@ export function getMap(): ScreenElement {
 
 export function getMapContent(): MapContent {
   return getMap().props.content;
+}
+
+/** The element that handles the visible list's touches and scrolling. */
+export function getList(): ScreenElement {
+  const [cell] = getTextsByCell().keys();
+  const list = cell && findAncestor(cell, ({ type }) => String(type) === 'RCTScrollView');
+  if (!list) throw new Error('The visible screen has no list with rows');
+  return list;
 }

@@ -11,7 +11,7 @@ export interface FakeLocation extends LocationService {
   watchIntervalMs: number | null;
   /** The result of `getCurrentFix`. With null, that request never settles. */
   currentFix: Fix | null;
-  emitFix(fix: Fix): void;
+  deliverFix(fix: Fix): void;
 }
 
 export function createFakeLocation(): FakeLocation {
@@ -22,7 +22,7 @@ export function createFakeLocation(): FakeLocation {
     promptCount: 0,
     watchIntervalMs: null,
     currentFix: null,
-    emitFix: fixes.emit,
+    deliverFix: fixes.emit,
     getAccess: async () => location.access,
     async requestAccess() {
       location.promptCount++;

@@ -81,10 +81,10 @@ export function createSimulatedLocation(): LocationService {
     const settings = devSettings.getState();
     if (location.watchIntervalMs === null || settings.position === 'no-fix') return;
     if (!hasArrived) {
-      createArrivalFixes(settings, car).forEach(location.emitFix);
+      createArrivalFixes(settings, car).forEach(location.deliverFix);
       hasArrived = true;
     } else if (settings.position !== 'tunnel' && settings.fixAge === 'live' && hasSignal(car)) {
-      location.emitFix(createFix(settings, car, Number(settings.speedKmh), 0));
+      location.deliverFix(createFix(settings, car, Number(settings.speedKmh), 0));
     }
   }
 
