@@ -21,6 +21,8 @@ export function VirtualList<Row>({ isContinuous, ...listProps }: VirtualListProp
   const paddingBottom = useBottomInset() + spacing.xxl;
   return (
     <FlashList
+      // A keyboard can then scroll a list that has no control in it, such as a skeleton.
+      tabIndex={0}
       maintainVisibleContentPosition={NO_ANCHORING}
       ItemSeparatorComponent={isContinuous ? undefined : RowSeparator}
       contentContainerStyle={{

@@ -69,6 +69,7 @@ export function CamerasScreen(): ReactNode {
         renderItem={({ item }) => <CameraGridItem row={item} />}
         hasImages
         empty={{ icon: 'cctv', title: t('cameras.emptyTitle'), message: t('feed.pullToRefresh') }}
+        isFavouritesOnly={isFavouritesOnly}
         onClearFilters={isFiltered ? clearFilters : undefined}
       />
     </Screen>

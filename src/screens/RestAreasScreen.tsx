@@ -64,6 +64,7 @@ export function RestAreasScreen(): ReactNode {
             title: t('restAreas.emptyTitle'),
             message: t('restAreas.emptyMessage'),
           }}
+          isFavouritesOnly={filter.isFavouritesOnly}
           onClearFilters={isFiltered ? () => setFilter(EMPTY_REST_AREA_FILTER) : undefined}
         />
       </MapLayout>

@@ -8,21 +8,13 @@ import { NavigateFooter } from '@/components/NavigateFooter';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
+import { buildSiteMap } from '@/features/sites/buildSiteMap';
 import { SiteHeader } from '@/features/sites/SiteCard';
-import { SITE_ICONS } from '@/features/sites/siteIcons';
 import { useSiteOrigin } from '@/features/sites/useSiteOrigin';
 import { useFeed } from '@/hooks/useFeed';
 import type { RouteProps } from '@/hooks/useStackNavigation';
-import type { TouristSite } from '@/lib/feed/types';
 import { hasCoordinates } from '@/lib/geo/coordinates';
-import type { MapContent } from '@/lib/map/protocol';
 import { getSiteDistanceKm } from '@/lib/sites/listSites';
-
-function buildSiteMap(site: TouristSite | undefined): MapContent {
-  if (!site || !hasCoordinates(site)) return { pins: [], lines: [] };
-  const { id, lat, lon, category } = site;
-  return { pins: [{ id, lat, lon, icon: SITE_ICONS[category], tone: 'accent' }], lines: [] };
-}
 
 export function SiteScreen({ route }: RouteProps<'Site'>): ReactNode {
   const { t } = useTranslation();

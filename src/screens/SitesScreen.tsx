@@ -41,6 +41,7 @@ export function SitesScreen(): ReactNode {
         renderItem={({ item }) => <SiteCard {...item} />}
         hasImages
         empty={{ icon: 'castle', title: t('sites.emptyTitle'), message: t('feed.pullToRefresh') }}
+        isFavouritesOnly={filter.isFavouritesOnly}
         onClearFilters={hasSites ? () => setFilter(EMPTY_SITE_FILTER) : undefined}
       />
     </Screen>

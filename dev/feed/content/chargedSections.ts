@@ -20,8 +20,8 @@ export function createChargedSections(): ChargedSection[] {
   return chargedRanges.map(({ road, kmFrom, kmTo, chargeType }) => ({
     id: createSlug(`${chargeType} ${road} ${Math.round(kmFrom)}`),
     road,
-    kmFrom,
-    kmTo,
+    kmFrom: Number(kmFrom.toFixed(1)),
+    kmTo: Number(kmTo.toFixed(1)),
     vehicleClasses: [chargeType === 'vignette' ? 'light' : 'heavy'],
     chargeType,
     polyline: createPolyline(road, kmFrom, kmTo),

@@ -12,6 +12,8 @@ interface FeedListProps<Row> extends VirtualListProps<Row> {
   empty: EmptyViewProps;
   /** Present while a filter is active. */
   onClearFilters?: () => void;
+  /** The favourites filter is on, so an empty list also says how to add one. */
+  isFavouritesOnly?: boolean;
   hasImages?: boolean;
 }
 
@@ -20,15 +22,16 @@ export function FeedList<Row>({
   feed,
   empty,
   onClearFilters,
+  isFavouritesOnly,
   hasImages,
   ...listProps
 }: FeedListProps<Row>): ReactNode {
   const { t } = useTranslation();
   const refreshControl = useFeedRefresh();
   const filteredEmpty: EmptyViewProps | undefined = onClearFilters && {
-    icon: 'funnel-outline',
+    icon: isFavouritesOnly ? 'star-outline' : 'funnel-outline',
     title: t('feed.noMatchTitle'),
-    message: t('feed.noMatchMessage'),
+    message: t(isFavouritesOnly ? 'favourites.hint' : 'feed.noMatchMessage'),
     action: { label: t('feed.clearFilters'), onPress: onClearFilters },
   };
   return (

@@ -43,8 +43,8 @@ export function Toast({
         { top: insets.top + 6, opacity: progress, transform: [{ translateY }] },
       ]}
     >
-      <Icon name="information-circle-outline" color="inverseWarning" />
-      <Typography variant="label" weight="medium" color="inverseText" style={layout.shrink}>
+      <Icon name="information-circle-outline" color="warningText" />
+      <Typography variant="label" weight="medium" color="warningText" style={layout.shrink}>
         {t(shownValue.textKey, { replace: shownValue.values })}
       </Typography>
     </Animated.View>
@@ -66,7 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.controlTrack,
-    backgroundColor: colors.inverseSurfaceRaised,
+    borderColor: colors.warningText,
+    backgroundColor: colors.warningBackground,
   },
 }));

@@ -11,9 +11,13 @@ import { measureTimelineItem, type TimelineItem, type TimelineMeasure } from '@/
 import { CARD_PADDING, MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
 import { TimelineItemBody } from './TimelineItemBody';
 
+/** A shorter distance would read as 0.0. */
+const MIN_DISTANCE_KM = 0.05;
+
 function DistanceLabel({ distance, relation }: TimelineMeasure): ReactNode {
   const { t } = useTranslation();
   const { value, unit } = useFormatter().formatDistanceParts(distance.km, distance.isApproximate);
+  const isHere = relation === 'inside' || (relation === 'ahead' && distance.km < MIN_DISTANCE_KM);
   const textProps = {
     maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
     numberOfLines: 1,
@@ -21,7 +25,7 @@ function DistanceLabel({ distance, relation }: TimelineMeasure): ReactNode {
   };
   return (
     <View style={styles.distance}>
-      {relation === 'ahead' ? (
+      {relation === 'ahead' && !isHere ? (
         <>
           <Typography {...textProps} weight="medium">
             {value}
@@ -35,10 +39,10 @@ function DistanceLabel({ distance, relation }: TimelineMeasure): ReactNode {
           {...textProps}
           variant="caption"
           weight="medium"
-          color={relation === 'inside' ? 'accentText' : 'textSecondary'}
+          color={isHere ? 'accentText' : 'textSecondary'}
           style={styles.relation}
         >
-          {t(`ahead.${relation}`)}
+          {t(isHere ? 'ahead.inside' : 'ahead.passed')}
         </Typography>
       )}
     </View>

@@ -8,31 +8,41 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { RoadShield } from '@/components/ui/RoadShield';
+import { Typography } from '@/components/ui/Typography';
 import { useStores } from '@/context/AppContext';
 import { getHelpDestination, type HelpLocation, type HelpRoad } from '@/lib/help/helpLocation';
 import type { Position } from '@/lib/position/getPosition';
 import { getSection } from '@/lib/road/network';
 import { layout } from '@/theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
 import { describeSurroundings } from './describeSurroundings';
 import { FixPanel } from './FixPanel';
 import { HeroPill } from './HeroPill';
 import { useDirectionOptions } from './useDirectionOptions';
 
 function DirectionQuestion({ helpRoad }: { helpRoad: HelpRoad }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const getDirectionOptions = useDirectionOptions();
   return (
-    <View style={layout.columns}>
-      {getDirectionOptions(helpRoad).map(({ direction, label, onSelect }) => (
-        <Button
-          key={direction}
-          variant="inverse"
-          icon="arrow-forward"
-          label={label}
-          onPress={onSelect}
-          style={layout.fill}
-        />
-      ))}
-    </View>
+    <>
+      <Typography role="heading" weight="medium" color="inverseWarning">
+        {t('help.directionQuestion')}
+      </Typography>
+      <View style={layout.columns}>
+        {getDirectionOptions(helpRoad).map(({ direction, label, onSelect }) => (
+          <Button
+            key={direction}
+            variant="inverse"
+            label={label}
+            maxFontScale={MAX_BAR_FONT_SCALE}
+            onPress={onSelect}
+            style={styles.directionButton}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -94,7 +104,7 @@ export function MeasuredLocationCard({
           {t(position.isInaccurate ? 'position.roadUnknown' : 'position.offMotorway')}
         </HeroTitle>
       );
-    const text = destination ? t('road.towards', { destination }) : t('help.directionQuestion');
+    const text = destination ? t('road.towards', { destination }) : '';
     return <RoadLine road={helpRoad.road} text={text} variant="heading" color="inverseText" />;
   }
 
@@ -113,10 +123,19 @@ export function MeasuredLocationCard({
           />
         )}
       </View>
-      {helpRoad && !destination && <DirectionQuestion helpRoad={helpRoad} />}
       {helpRoad && <Headline helpRoad={helpRoad} />}
+      {helpRoad && !destination && <DirectionQuestion helpRoad={helpRoad} />}
       <HeroText>{isAbroad ? t('help.abroad.message') : describeSurroundings(t, position)}</HeroText>
       <FixPanel position={position} />
     </Card>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  directionButton: {
+    flex: 1,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.inverseTextSecondary,
+  },
+}));

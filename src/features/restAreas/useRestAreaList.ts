@@ -9,7 +9,7 @@ import { getLocationCoordinates } from '@/lib/road/roadPoints';
 import { getRestAreaPins } from './getRestAreaPins';
 
 /** The map first shows the origin and this many areas ahead. */
-const FOCUSED_AREA_COUNT = 3;
+const FOCUSED_AREA_COUNT = 2;
 
 export interface RestAreaFilter {
   services: RestAreaService[];

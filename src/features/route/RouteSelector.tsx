@@ -45,7 +45,7 @@ export function RouteSelector({ selection }: { selection: RouteSelection }): Rea
       <Touchable
         accessibilityHint={t('route.changeHint')}
         onPress={showRouteSheets}
-        style={[layout.wideRow, styles.route]}
+        style={[layout.row, styles.route]}
       >
         <RoadShield road={location.road} isLarge />
         <View style={layout.fill}>
@@ -75,6 +75,6 @@ export function RouteSelector({ selection }: { selection: RouteSelection }): Rea
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row' },
-  route: { flex: 1, paddingHorizontal: CARD_PADDING, paddingVertical: spacing.sm },
+  route: { flex: 1, padding: spacing.sm, paddingLeft: CARD_PADDING },
   reverse: { width: 52, borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

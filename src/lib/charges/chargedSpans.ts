@@ -19,6 +19,9 @@ export interface ChargedSpan extends RoadSpan {
 /** The unofficial list that applies until the feed supplies one. Its lines come from RoadKm. */
 export const BUNDLED_CHARGED_SECTIONS: ChargedSection[] = chargedRanges.map((range, index) => ({
   ...range,
+  // The table's km values are estimates, so they are shown to 100 m.
+  kmFrom: Number(range.kmFrom.toFixed(1)),
+  kmTo: Number(range.kmTo.toFixed(1)),
   id: `bundled-${index}`,
   vehicleClasses: [CLASS_BY_CHARGE_TYPE[range.chargeType]],
   polyline: [],

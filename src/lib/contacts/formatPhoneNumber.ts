@@ -5,8 +5,8 @@ const DIGIT_GROUPINGS = [
   /^(\d{2})(\d{3})$/,
 ];
 
-/** Groups the digits of a normalised number as is customary in Slovakia, in every language. */
+/** Groups the digits of a normalised number as is customary in Slovakia, in every language, with no-break spaces. */
 export function formatPhoneNumber(phoneNumber: string): string {
   const match = DIGIT_GROUPINGS.map((grouping) => grouping.exec(phoneNumber)).find(Boolean);
-  return match ? match.slice(1).join(' ') : phoneNumber;
+  return match ? match.slice(1).join('\u00A0') : phoneNumber;
 }
