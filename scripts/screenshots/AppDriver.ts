@@ -13,7 +13,7 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 360, height: 640 };
 
 export const CONTROL_SELECTOR =
-  ':is([role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], input)';
+  ':is([role=button], [role=link], [role=radio], [role=checkbox], [role=switch], [role=tab], input)';
 /** Excludes the screens that stay mounted behind the current screen or sheet. */
 const FOREGROUND_SELECTOR = ':not([aria-hidden=true], [aria-hidden=true] *):visible';
 /** Older than the age at which a reconnect syncs a list. */
@@ -124,7 +124,9 @@ export class AppDriver {
     if ('waitFor' in step) return this.getText(step.waitFor).waitFor();
     if ('set' in step) return this.setControls(step.set);
     if ('resync' in step) return this.resyncFeed(step.resync);
-    return this.getText(step.scrollTo).evaluate((element) => element.scrollIntoView());
+    return this.getText(step.scrollTo).evaluate((element) =>
+      element.scrollIntoView({ block: 'center' }),
+    );
   }
 
   private async resyncFeed(scenario: FeedScenario): Promise<void> {

@@ -47,12 +47,12 @@ const otherStates: AppState[] = [
   {
     name: 'help--no-vehicle',
     records: { vehicles: [] },
-    steps: [{ scrollTo: 'script.title' }],
+    steps: [{ scrollTo: 'vehicles.emptyTitle' }],
     expected: 'vehicles.emptyTitle',
   },
   {
     name: 'help--other-operator',
-    controls: { road: 'R1', km: '60' },
+    controls: { road: 'R1', km: '60', network: 'offline' },
     steps: [{ scrollTo: 'help.operator.title' }],
     expected: 'help.operator.call',
   },
