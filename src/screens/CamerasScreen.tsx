@@ -13,6 +13,9 @@ import { useFavouriteIds } from '@/hooks/useRecords';
 import { buildCameraGrid } from '@/lib/cameras/listCameras';
 import { listRoads } from '@/lib/road/network';
 
+/** Each drawn row downloads its thumbnails, so the list draws only about one row beyond the screen. */
+const DRAW_DISTANCE = 100;
+
 export function CamerasScreen(): ReactNode {
   const { t } = useTranslation();
   const feed = useFeed('cameras');
@@ -67,6 +70,7 @@ export function CamerasScreen(): ReactNode {
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <CameraGridItem row={item} />}
+        drawDistance={DRAW_DISTANCE}
         hasImages
         empty={{ icon: 'cctv', title: t('cameras.emptyTitle'), message: t('feed.pullToRefresh') }}
         isFavouritesOnly={isFavouritesOnly}
