@@ -35,4 +35,6 @@ module.exports = {
   testTimeout: 60_000,
   // The default leaves one core idle, which doubles the run time on a machine with two.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker that has rendered the app many times collects garbage slowly and misses Jest's exit timeout.
+  workerIdleMemoryLimit: '600MB',
 };
