@@ -58,6 +58,23 @@ describe('after a successful launch', () => {
     expect(getControl(ACTIVE_COUNT)).toHaveTextContent(/Last synced 20 min ago/);
   });
 
+  test('a partial sync after a failed read keeps the other stored lists', async () => {
+    phone.feed.scenario = 'server-error';
+    phone.feed.bodies.news = [];
+    const { getItem } = phone.storage;
+    phone.storage.getItem = (key) => {
+      if (key !== 'cache/feed') return getItem(key);
+      phone.storage.getItem = getItem;
+      return Promise.reject(new Error('Simulated read failure'));
+    };
+    await restartApp();
+    await waitForCacheWrite();
+
+    await restartApp();
+
+    expect(getControl(ACTIVE_COUNT)).toBeOnTheScreen();
+  });
+
   test('the cache survives a week offline', async () => {
     await setOnline(false);
 

@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,
   useContext,
@@ -29,7 +28,7 @@ export function AppProvider({
 }: PropsWithChildren<{ services: Services }>): ReactNode {
   const [value] = useState(() => ({ services, stores: createAppStores(services) }));
   const [isReady, setIsReady] = useState(false);
-  const { system, records, feed } = value.stores;
+  const { system, records } = value.stores;
   const isMotionReduced = useStore(system, (state) => state.isMotionReduced);
 
   useEffect(() => system.start(), [system]);
@@ -40,9 +39,7 @@ export function AppProvider({
 
   return (
     <AppContext value={value}>
-      <ReducedMotionContext value={isMotionReduced}>
-        <QueryClientProvider client={feed.queryClient}>{isReady && children}</QueryClientProvider>
-      </ReducedMotionContext>
+      <ReducedMotionContext value={isMotionReduced}>{isReady && children}</ReducedMotionContext>
     </AppContext>
   );
 }

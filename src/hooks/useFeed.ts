@@ -19,11 +19,15 @@ export interface Feed<Endpoint extends FeedEndpoint = FeedEndpoint> {
 
 /** Reads one list from the cache. The feed store does the fetching. */
 export function useFeed<Endpoint extends FeedEndpoint>(endpoint: Endpoint): Feed<Endpoint> {
-  const isRestored = useStore(useStores().feed, (state) => state.isRestored);
-  const { data, dataUpdatedAt, isFetching, isError } = useQuery<FeedList<Endpoint>>({
-    queryKey: getFeedQueryKey(endpoint),
-    queryFn: skipToken,
-  });
+  const { feed } = useStores();
+  const isRestored = useStore(feed, (state) => state.isRestored);
+  const { data, dataUpdatedAt, isFetching, isError } = useQuery<FeedList<Endpoint>>(
+    {
+      queryKey: getFeedQueryKey(endpoint),
+      queryFn: skipToken,
+    },
+    feed.getQueryClient(),
+  );
   return {
     endpoint,
     items: data?.items ?? NO_ITEMS,

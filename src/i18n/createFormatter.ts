@@ -1,3 +1,4 @@
+import { createLazyValue } from '@/lib/createLazyValue';
 import { roundDistance } from '@/lib/format/distance';
 import type { UnitSystem } from '@/lib/records/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
@@ -21,15 +22,10 @@ export interface Formatter {
   formatAccuracy(accuracyM: number): string;
 }
 
-/** Intl constructors are slow on Android, so each format is created once, at its first use. */
-function createLazyValue<Value>(createValue: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= createValue());
-}
-
 export function createFormatter(language: Language, units: UnitSystem): Formatter {
   const t = getTranslator(language);
   const { locale, decimalMark } = LANGUAGES[language];
+  // Intl constructors are slow on Android, so each format is created once, at its first use.
   const createDateFormat = (options: Intl.DateTimeFormatOptions): (() => Intl.DateTimeFormat) =>
     createLazyValue(
       () => new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', ...options }),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,13 +15,15 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const refreshControl = useFeedRefresh();
+  // The first frame holds only the card with the help button.
+  const isContentShown = useDeferredValue(true, false);
   return (
     <View style={[layout.fill, { paddingTop: insets.top + spacing.xs }]}>
       <ScrollContent refreshControl={refreshControl}>
         <PositionCard />
         <LocationAlert message={t('home.locationHint')} />
-        <RestrictionBanner />
-        <HomeTiles />
+        {isContentShown && <RestrictionBanner />}
+        {isContentShown && <HomeTiles />}
       </ScrollContent>
     </View>
   );
