@@ -10,17 +10,19 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 import { DevApp } from './DevApp';
 import { ControlPanel } from './panel/ControlPanel';
 import { PanelDrawer } from './panel/PanelDrawer';
-import { createDevServices } from './simulation/createDevServices';
+import { createDevServices, type DevServices } from './simulation/createDevServices';
 
-const services = createDevServices({
-  dialer,
-  smsComposer,
-  linkOpener,
-  notifications: notificationDisplay,
-  MapHost: WebViewMapHost,
-});
+export function createPhoneServices(): DevServices {
+  return createDevServices({
+    dialer,
+    smsComposer,
+    linkOpener,
+    notifications: notificationDisplay,
+    MapHost: WebViewMapHost,
+  });
+}
 
-export function PhoneRoot(): ReactNode {
+export function PhoneRoot({ services }: { services: DevServices }): ReactNode {
   return (
     <View style={layout.fill}>
       <DevApp services={services} />

@@ -1,7 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
-import { PhoneRoot } from './PhoneRoot';
+import { createPhoneServices, PhoneRoot } from './PhoneRoot';
+import { createPreview } from './preview/createPreview';
 import { PreviewRoot } from './preview/PreviewRoot';
 
-// With inline requires, only the chosen root's module is evaluated.
-registerRootComponent(Platform.OS === 'web' ? PreviewRoot : PhoneRoot);
+// Every platform may evaluate all of these modules, so they do nothing until they are called.
+if (Platform.OS === 'web') {
+  const preview = createPreview();
+  registerRootComponent(() => <PreviewRoot preview={preview} />);
+} else {
+  const services = createPhoneServices();
+  registerRootComponent(() => <PhoneRoot services={services} />);
+}

@@ -8,4 +8,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
 config.transformer.getTransformOptions = rootConfig.transformer.getTransformOptions;
 
+// The browser bundle has the app config, and so the feed port, compiled in.
+config.cacheVersion = `feed-port-${process.env.FEED_PORT}`;
+
 module.exports = config;

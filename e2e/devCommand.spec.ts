@@ -2,7 +2,6 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { expect } from '@playwright/test';
-import { getFeedPortVariables } from '../scripts/previewServer';
 import { test } from './support/fixtures';
 import { DEV_APP_PORT, DEV_FEED_PORT } from './support/ports';
 
@@ -23,7 +22,7 @@ test.beforeEach(async ({ request }) => {
     stdio: 'ignore',
     env: {
       ...process.env,
-      ...getFeedPortVariables(DEV_FEED_PORT),
+      FEED_PORT: String(DEV_FEED_PORT),
       RCT_METRO_PORT: String(DEV_APP_PORT),
       REACT_NATIVE_PACKAGER_HOSTNAME: '127.0.0.1',
       EXPO_NO_TELEMETRY: '1',

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { mkdirSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -18,26 +17,14 @@ export interface PreviewServer {
 }
 
 /**
- * The environment in which Metro builds the dev entry for `feedPort`. Metro caches the compiled app
- * config, which holds the port, in the temporary directory, so each port needs a directory of its own.
- */
-export function getFeedPortVariables(feedPort: number): Record<string, string> {
-  const cacheDirectory = path.join(tmpdir(), `motorway-help-cache-${feedPort}`);
-  mkdirSync(cacheDirectory, { recursive: true });
-  return { FEED_PORT: String(feedPort), TMPDIR: cacheDirectory };
-}
-
-/**
  * Exports the dev entry for the browser and serves it uncompressed, with the stand-in feed, on the
  * loopback interface. `feedPort` is compiled into the export; the app gets a free port.
  */
 export async function startPreviewServer(feedPort: number): Promise<PreviewServer> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'motorway-help-preview-'));
-  await runExpo(
-    DEV_DIRECTORY,
-    ['export', '--platform', 'web', '--output-dir', outputDirectory],
-    getFeedPortVariables(feedPort),
-  );
+  await runExpo(DEV_DIRECTORY, ['export', '--platform', 'web', '--output-dir', outputDirectory], {
+    FEED_PORT: String(feedPort),
+  });
 
   const feedServer = await startFeedServer({ port: feedPort });
   const appServer = createServer(sirv(outputDirectory));

@@ -9,7 +9,7 @@ export interface AppLaunch {
 }
 
 /** With `pending`, the composer stays open and its promise never settles. */
-export type ComposerResult = SmsResult | 'failure' | 'pending';
+type ComposerResult = SmsResult | 'failure' | 'pending';
 
 export interface FakeExternalApps {
   dialer: Dialer;

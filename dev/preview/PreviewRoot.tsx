@@ -7,14 +7,15 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { DevApp } from '../DevApp';
 import { ControlPanel } from '../panel/ControlPanel';
 import { PanelDrawer } from '../panel/PanelDrawer';
-import { isPanelHidden, services } from './previewServices';
+import type { Preview } from './createPreview';
 import { SystemPopup } from './SystemPopup';
 
 const MIN_WIDE_WINDOW_WIDTH = 860;
 const PHONE_SIZE = { width: 390, height: 844 };
 const BEZEL_WIDTH = 8;
 
-function PreviewLayout(): ReactNode {
+function PreviewLayout({ preview }: { preview: Preview }): ReactNode {
+  const { services, isPanelHidden } = preview;
   const styles = useStyles();
   const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   const panel = <ControlPanel push={services.push} />;
@@ -22,7 +23,7 @@ function PreviewLayout(): ReactNode {
     <View style={[layout.fill, isWide && styles.page]}>
       <View style={isWide ? styles.phone : layout.fill}>
         <DevApp services={services} />
-        <SystemPopup />
+        <SystemPopup {...preview} />
       </View>
       {!isPanelHidden &&
         (isWide ? <View style={styles.panel}>{panel}</View> : <PanelDrawer>{panel}</PanelDrawer>)}
@@ -31,10 +32,10 @@ function PreviewLayout(): ReactNode {
 }
 
 /** In a wide window, the app at phone size with the control panel beside it. */
-export function PreviewRoot(): ReactNode {
+export function PreviewRoot({ preview }: { preview: Preview }): ReactNode {
   return (
     <ThemeProvider>
-      <PreviewLayout />
+      <PreviewLayout preview={preview} />
     </ThemeProvider>
   );
 }

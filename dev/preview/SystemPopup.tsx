@@ -6,7 +6,7 @@ import { layout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import type { AppLaunch } from '../fakes/fakeExternalApps';
-import { externalApps, notifications } from './previewServices';
+import type { Preview } from './createPreview';
 
 const APP_NAMES: Record<AppLaunch['app'], string> = {
   dialer: 'Dialer',
@@ -25,7 +25,7 @@ interface Popup {
 }
 
 /** Shows what a phone would open or notify, which the browser cannot. */
-export function SystemPopup(): ReactNode {
+export function SystemPopup({ externalApps, notifications }: Preview): ReactNode {
   const styles = useStyles();
   const [popup, setPopup] = useState<Popup | null>(null);
 
@@ -34,7 +34,7 @@ export function SystemPopup(): ReactNode {
       externalApps.onLaunch(({ app, target, text }) =>
         setPopup({ source: APP_NAMES[app], title: target, text }),
       ),
-    [],
+    [externalApps],
   );
   useEffect(
     () =>
@@ -46,7 +46,7 @@ export function SystemPopup(): ReactNode {
           onOpen: () => notifications.press(topic),
         }),
       ),
-    [],
+    [notifications],
   );
 
   if (!popup) return null;

@@ -1,7 +1,7 @@
 import { COORDINATE_SCALE, POINTS_PER_KM, type RoadNetwork } from '@/lib/road/types';
 import type { LonLat } from '../../map/mapData';
 
-export interface RoadPoint {
+interface RoadPoint {
   chainage: number;
   position: LonLat;
 }

@@ -1,14 +1,11 @@
 import path from 'node:path';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
 import type { Coordinates } from '@/lib/geo/coordinates';
 import { getSection } from '@/lib/road/network';
 import { getLocationCoordinates } from '@/lib/road/roadPoints';
 import { getSectionLocation } from '@/lib/road/sectionLocation';
 
 export const DATA_DIRECTORY = path.join(__dirname, '../data');
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 export interface ContentContext {
   /** Milliseconds since the epoch. */

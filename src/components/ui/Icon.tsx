@@ -1,48 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import Castle from 'lucide-react-native/icons/castle';
-import Cctv from 'lucide-react-native/icons/cctv';
-import CctvOff from 'lucide-react-native/icons/cctv-off';
-import Construction from 'lucide-react-native/icons/construction';
-import EvCharger from 'lucide-react-native/icons/ev-charger';
-import Fuel from 'lucide-react-native/icons/fuel';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Milestone from 'lucide-react-native/icons/milestone';
-import Mountain from 'lucide-react-native/icons/mountain';
-import RouteOff from 'lucide-react-native/icons/route-off';
-import ShowerHead from 'lucide-react-native/icons/shower-head';
-import Toilet from 'lucide-react-native/icons/toilet';
-import TrafficCone from 'lucide-react-native/icons/traffic-cone';
-import Truck from 'lucide-react-native/icons/truck';
-import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/useTheme';
+import { Pictogram, type PictogramName } from './Pictogram';
 
-/** The road pictograms that Ionicons lacks. */
-const PICTOGRAMS = {
-  castle: Castle,
-  cctv: Cctv,
-  'cctv-off': CctvOff,
-  construction: Construction,
-  'ev-charger': EvCharger,
-  fuel: Fuel,
-  landmark: Landmark,
-  milestone: Milestone,
-  mountain: Mountain,
-  'route-off': RouteOff,
-  'shower-head': ShowerHead,
-  toilet: Toilet,
-  'traffic-cone': TrafficCone,
-  truck: Truck,
-  utensils: Utensils,
-};
-
-/** Matches the line weight of Ionicons' outline style. */
-const PICTOGRAM_STROKE_WIDTH = 1.6;
-
-type PictogramName = keyof typeof PICTOGRAMS;
-export type IconName = PictogramName | keyof typeof Ionicons.glyphMap;
+type IoniconName = keyof typeof Ionicons.glyphMap;
+export type IconName = PictogramName | IoniconName;
 
 interface IconProps {
   name: IconName;
@@ -50,14 +14,8 @@ interface IconProps {
   size?: number;
 }
 
-function isPictogram(name: IconName): name is PictogramName {
-  return name in PICTOGRAMS;
-}
-
-function renderGlyph(name: IconName, color: string, size: number): ReactNode {
-  if (!isPictogram(name)) return <Ionicons name={name} color={color} size={size} />;
-  const Pictogram = PICTOGRAMS[name];
-  return <Pictogram color={color} size={size} strokeWidth={PICTOGRAM_STROKE_WIDTH} />;
+function isIonicon(name: IconName): name is IoniconName {
+  return name in Ionicons.glyphMap;
 }
 
 /** Decorative: the control or text next to it carries the accessible name. */
@@ -68,7 +26,11 @@ export function Icon({ name, color, size = 20 }: IconProps): ReactNode {
       aria-hidden
       style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
     >
-      {renderGlyph(name, colors[color], size)}
+      {isIonicon(name) ? (
+        <Ionicons name={name} color={colors[color]} size={size} />
+      ) : (
+        <Pictogram name={name} color={colors[color]} size={size} />
+      )}
     </View>
   );
 }

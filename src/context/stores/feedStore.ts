@@ -10,7 +10,7 @@ import type { SystemStore } from './systemStore';
 export const FEED_STALE_TIME_MS = 5 * MINUTE_MS;
 const RESTORE_TIMEOUT_MS = 2 * SECOND_MS;
 
-export interface FeedState {
+interface FeedState {
   isRestored: boolean;
 }
 

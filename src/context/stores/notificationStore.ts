@@ -5,10 +5,10 @@ import type { Services, Unsubscribe } from '@/services/types';
 import type { RecordStore } from './recordStore';
 import type { SystemStore } from './systemStore';
 
-export type NotificationNotice = 'refused' | 'revoked' | 'failed';
+type NotificationNotice = 'refused' | 'revoked' | 'failed';
 type TopicSettings = Pick<Settings, 'notifyNews' | 'notifyRoads'>;
 
-export interface NotificationState {
+interface NotificationState {
   /** Why notifications are off although the user asked for them. */
   notice: NotificationNotice | null;
   isEnabling: boolean;

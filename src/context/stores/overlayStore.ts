@@ -15,7 +15,7 @@ export interface SheetOption {
   onSelect: () => void;
 }
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   variant: 'primary' | 'emergency' | 'secondary';
   onPress?: () => void;
@@ -30,7 +30,7 @@ export interface Sheet {
   actions?: SheetAction[];
 }
 
-export interface OverlayState {
+interface OverlayState {
   toast: ToastMessage | null;
   sheet: Sheet | null;
 }

@@ -12,7 +12,7 @@ const FREQUENT_INTERVAL_MS = SECOND_MS;
 const ACCESS_CHECK_INTERVAL_MS = 3 * SECOND_MS;
 const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
 
-export interface PositionState {
+interface PositionState {
   /** Null until the system has answered. */
   access: LocationAccess | null;
   position: Position | null;

@@ -12,7 +12,7 @@ const RECORD_NAMES = Object.keys(INITIAL_RECORDS) as RecordName[];
 
 export type StorageFault = 'read' | 'write' | 'unreadable';
 
-export interface RecordState extends UserRecords {
+interface RecordState extends UserRecords {
   /** The last fault that is not yet resolved. */
   fault: StorageFault | null;
 }

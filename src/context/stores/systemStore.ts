@@ -5,7 +5,7 @@ import type { Services, Unsubscribe } from '@/services/types';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
-export interface SystemState {
+interface SystemState {
   /** The time for age labels and restriction phases. It advances every 10 s and on resume. */
   now: number;
   isOnline: boolean;

@@ -9,7 +9,7 @@ export interface RestAreaDistance {
   distance: RouteDistance;
 }
 
-export type RestAreaGroup = 'ahead' | 'behind' | 'unlocated';
+type RestAreaGroup = 'ahead' | 'behind' | 'unlocated';
 
 export type RestAreaRow =
   | { kind: 'heading'; key: string; group: Exclude<RestAreaGroup, 'ahead'> }

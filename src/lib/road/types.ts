@@ -3,7 +3,7 @@ export type Direction = 'A' | 'B';
 export const DIRECTIONS = ['A', 'B'] as const;
 
 export const KM_QUALITIES = ['official', 'estimated', 'unknown'] as const;
-export type KmQuality = (typeof KM_QUALITIES)[number];
+type KmQuality = (typeof KM_QUALITIES)[number];
 
 export const ROAD_OPERATORS = ['nds', 'pr1bina', 'd4r7'] as const;
 export type RoadOperator = (typeof ROAD_OPERATORS)[number];
