@@ -36,6 +36,17 @@ function waitForCacheWrite(): Promise<void> {
   return advanceTime(2 * SECOND_MS);
 }
 
+test('leaving a screen does not cancel the first sync of its list', async () => {
+  phone.feed.delayMs = 3 * SECOND_MS;
+  await launchApp();
+
+  await press('News', 'Back');
+  await advanceTime(4 * SECOND_MS);
+  await press('News');
+
+  expect(getControl('Give snow ploughs room')).toBeOnTheScreen();
+});
+
 describe('after a successful launch', () => {
   beforeEach(async () => {
     await launchApp();

@@ -138,6 +138,14 @@ describe('with a fix that is 4 minutes old', () => {
     expect(getSmsTexts()).toEqual([expect.stringContaining('±5m D1 A km 41.2')]);
   });
 
+  test('a call from "What to say" stops the SMS that is waiting', async () => {
+    await press('Send SMS', 'What to say', 'Phone the patrol');
+
+    await advanceTime(6 * SECOND_MS);
+
+    expect(getSmsTexts()).toEqual([]);
+  });
+
   test('the SMS waits 5 s for a request that never resolves, then states the age', async () => {
     await press('Send SMS');
     await advanceTime(4.9 * SECOND_MS);

@@ -169,6 +169,17 @@ test('a km entered by hand replaces the measured one until "Use GPS"', async () 
   expect(screen.getByText(/^HELP other GPS .* D1 A km 41\.2$/)).toBeOnTheScreen();
 });
 
+test('a km entered by hand is dropped after the car has moved on', async () => {
+  await arriveAt(D1_KM_41);
+  await press('Change', 'Enter the km marker by hand');
+  await enterText('Kilometre marker', '42');
+  await skipTime(20 * MINUTE_MS);
+
+  await arriveAt({ road: 'D1', km: 80 });
+
+  expect(screen.getByText(/^HELP other GPS .* D1 A km 80\.0$/)).toBeOnTheScreen();
+});
+
 describe('in a tunnel without fixes', () => {
   beforeEach(async () => {
     await arriveAt(OVCIARSKO_PORTAL, 'A', { speedKmh: 90 });

@@ -17,7 +17,7 @@ const OPTION_LABELS: Record<DevOptionName, string> = {
   road: 'Road',
   direction: 'Direction (A is increasing km)',
   speedKmh: 'Drive at km/h',
-  accuracyM: 'Accuracy in metres',
+  accuracyM: 'Accuracy in metres (500 restarts the app)',
   fixAge: 'Fix age',
   locationAccess: 'Location access (disabled is GPS off)',
   network: 'Network',

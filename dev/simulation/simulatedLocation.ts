@@ -21,7 +21,9 @@ const PLACEMENT_SETTINGS = [
   'road',
   'km',
   'direction',
+  'accuracyM',
   'fixAge',
+
   'locationAccess',
 ] as const;
 
@@ -32,7 +34,7 @@ interface Car {
   sign: number;
 }
 
-function placeCar({ position, road, km, direction }: DevSettings): Car {
+function createCar({ position, road, km, direction }: DevSettings): Car {
   const sign = direction === 'B' ? -1 : 1;
   if (position !== 'tunnel') return { road, sign, chainage: getKmChainage(road, parseKm(km) ?? 0) };
   const entryKm = TUNNEL_ENTRY.km[sign > 0 ? 'A' : 'B'];
@@ -73,7 +75,7 @@ function hasSignal({ road, chainage }: Car): boolean {
 /** A location service whose fixes follow the control panel. */
 export function createSimulatedLocation(): LocationService {
   const location = createFakeLocation();
-  let car = placeCar(devSettings.getState());
+  let car = createCar(devSettings.getState());
   let hasArrived = false;
   location.access = devSettings.getState().locationAccess;
 
@@ -97,7 +99,7 @@ export function createSimulatedLocation(): LocationService {
   devSettings.subscribe((settings, previousSettings) => {
     if (PLACEMENT_SETTINGS.some((name) => settings[name] !== previousSettings[name])) {
       location.access = settings.locationAccess;
-      car = placeCar(settings);
+      car = createCar(settings);
       hasArrived = false;
     }
     emitFixes();

@@ -16,8 +16,8 @@ export function NavigateFooter({ target }: { target: Coordinates }): ReactNode {
   function openMapsApp(): void {
     linkOpener.openUrl(getNavigationUrl(target, Platform.OS)).catch(() =>
       overlay.showSheet({
-        title: t('handOff.mapsFailedTitle'),
-        message: t('handOff.mapsFailedMessage', { coordinates: formatCoordinates(target) }),
+        title: t('externalApps.mapsFailedTitle'),
+        message: t('externalApps.mapsFailedMessage', { coordinates: formatCoordinates(target) }),
       }),
     );
   }

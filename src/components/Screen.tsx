@@ -1,16 +1,9 @@
 import { useNavigationState } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type RefreshControlProps,
-} from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { layout } from '@/theme/layout';
-import { SCREEN_GUTTER, spacing } from '@/theme/tokens';
 import { HelpButton } from './HelpButton';
 import { TopBar } from './ui/TopBar';
 
@@ -47,33 +40,9 @@ export function Screen({
     <View style={[layout.fill, { paddingTop: insets.top }]}>
       <TopBar title={title} subtitle={subtitle} onBack={onBack} action={action} />
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        {children}
+        <View style={layout.fill}>{children}</View>
+        {footer}
       </KeyboardAvoidingView>
-      {footer}
     </View>
   );
 }
-
-interface ScrollContentProps extends PropsWithChildren {
-  refreshControl?: ReactElement<RefreshControlProps>;
-}
-
-/** A scrolling column of cards with the screen gutter. */
-export function ScrollContent({ refreshControl, children }: ScrollContentProps): ReactNode {
-  const paddingBottom = useBottomInset() + spacing.xxl;
-  return (
-    <ScrollView
-      // A keyboard can then scroll content that has no control in it.
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: SCREEN_GUTTER },
-});

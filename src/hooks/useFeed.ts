@@ -7,7 +7,6 @@ import type { FeedEndpoint, FeedItem, FeedList } from '@/lib/feed/types';
 const NO_ITEMS: never[] = [];
 
 export interface Feed<Endpoint extends FeedEndpoint = FeedEndpoint> {
-  endpoint: Endpoint;
   items: FeedItem<Endpoint>[];
   rejectedCount: number;
   /** Time of the last successful sync, or null if the list has never loaded. */
@@ -29,7 +28,6 @@ export function useFeed<Endpoint extends FeedEndpoint>(endpoint: Endpoint): Feed
     feed.getQueryClient(),
   );
   return {
-    endpoint,
     items: data?.items ?? NO_ITEMS,
     rejectedCount: data?.rejectedCount ?? 0,
     syncedAt: data ? dataUpdatedAt : null,

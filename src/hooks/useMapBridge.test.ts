@@ -39,7 +39,13 @@ function advanceTime(durationMs: number) {
 }
 
 function renderBridge() {
-  const options = { content, userPosition, colors: lightColors, onPinPress: jest.fn() };
+  const options = {
+    content,
+    userPosition,
+    colors: lightColors,
+    isVisible: true,
+    onPinPress: jest.fn(),
+  };
   const { result, rerender } = renderHook<MapBridge, MapBridgeOptions>(useMapBridge, {
     initialProps: options,
   });
@@ -180,6 +186,13 @@ describe('recovery', () => {
     setAppState('active');
     advanceTime(MAP_PING_TIMEOUT_MS);
     expect(result.current.hostKey).toBe(1);
+  });
+
+  it('sends no ping while another screen covers the map', () => {
+    const bridge = renderReadyBridge();
+    bridge.update({ isVisible: false });
+    setAppState('active');
+    expect(bridge.takeCommands()).toEqual([]);
   });
 
   it('cancels the ping timeout in the background', () => {

@@ -14,6 +14,8 @@ export interface MapBridgeOptions {
   content: MapContent;
   userPosition: Coordinates | null;
   colors: ThemeColors;
+  /** False while another screen covers the map. */
+  isVisible: boolean;
   onPinPress: (id: string) => void;
 }
 
@@ -41,14 +43,14 @@ function useSyncedCommand(
 
 /** Keeps the map document of a `MapHost` in sync with the given state. */
 export function useMapBridge(options: MapBridgeOptions): MapBridge {
-  const { content, userPosition, colors, onPinPress } = options;
+  const { content, userPosition, colors, isVisible, onPinPress } = options;
   const hostRef = useRef<MapHostHandle>(null);
 
   const sendCommand = useCallback((command: MapCommand) => {
     hostRef.current?.postMessage(serializeMapMessage(command));
   }, []);
   const sendPing = useCallback(() => sendCommand({ type: 'ping' }), [sendCommand]);
-  const lifecycle = useMapLifecycle(sendPing);
+  const lifecycle = useMapLifecycle(sendPing, isVisible);
 
   const loadCount = lifecycle.status === 'ready' ? lifecycle.loadCount : null;
   const position = userPosition && { lat: userPosition.lat, lon: userPosition.lon };

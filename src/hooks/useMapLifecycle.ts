@@ -20,8 +20,11 @@ interface MapLifecycle {
   handleTerminate: () => void;
 }
 
-/** Tracks whether the map document is running, and changes `hostKey` to restart it. */
-export function useMapLifecycle(sendPing: () => void): MapLifecycle {
+/**
+ * Tracks whether the map document is running, and changes `hostKey` to restart it. A covered WebView
+ * delivers no messages, so the timeouts run only while `isVisible`.
+ */
+export function useMapLifecycle(sendPing: () => void, isVisible: boolean): MapLifecycle {
   const [hostKey, setHostKey] = useState(0);
   const [status, setStatus] = useState<MapStatus>('loading');
   const [loadCount, setLoadCount] = useState(0);
@@ -54,14 +57,14 @@ export function useMapLifecycle(sendPing: () => void): MapLifecycle {
   }, [retry]);
 
   useEffect(() => {
-    if (status !== 'loading') return;
+    if (status !== 'loading' || !isVisible) return;
     const loadTimer = setTimeout(handleError, MAP_LOAD_TIMEOUT_MS);
     return () => clearTimeout(loadTimer);
-  }, [status, hostKey, handleError]);
+  }, [status, isVisible, hostKey, handleError]);
 
   // iOS can end the process of a background WebView without reporting it.
   useEffect(() => {
-    if (status !== 'ready') return;
+    if (status !== 'ready' || !isVisible) return;
     const subscription = AppState.addEventListener('change', (appState) => {
       clearPingTimer();
       if (appState !== 'active') return;
@@ -72,7 +75,7 @@ export function useMapLifecycle(sendPing: () => void): MapLifecycle {
       subscription.remove();
       clearPingTimer();
     };
-  }, [status, loadCount, clearPingTimer, handleTerminate, sendPing]);
+  }, [status, isVisible, loadCount, clearPingTimer, handleTerminate, sendPing]);
 
   return {
     hostKey,

@@ -42,7 +42,8 @@ export function MainNavigation(): ReactNode {
 
   return (
     <>
-      <View aria-hidden={isBlocked || sheet !== null} style={layout.fill}>
+      {/* Without collapsable, toggling aria-hidden would re-parent the native navigator. */}
+      <View collapsable={false} aria-hidden={isBlocked || sheet !== null} style={layout.fill}>
         <NavigationContainer
           ref={navigation}
           theme={theme}

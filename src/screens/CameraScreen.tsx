@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingItemScreen } from '@/components/feed/MissingItemScreen';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { ListCard } from '@/components/ui/Card';
 import { ListItem } from '@/components/ui/ListItem';
 import { SectionLabel } from '@/components/ui/SectionLabel';

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeedNotices } from '@/components/feed/FeedNotices';
+import { ListHeader } from '@/components/feed/ListHeader';
 import { useFeedRefresh } from '@/components/feed/useFeedRefresh';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { Typography } from '@/components/ui/Typography';
-import { ContactGroupCard } from '@/features/contacts/ContactGroupCard';
+import { VirtualList } from '@/components/VirtualList';
+import { ContactItem, type ContactRow } from '@/features/contacts/ContactItem';
 import { useContacts } from '@/hooks/useContacts';
 import { useFeed } from '@/hooks/useFeed';
 import { groupContacts } from '@/lib/contacts/mergeContacts';
@@ -12,19 +14,31 @@ import { groupContacts } from '@/lib/contacts/mergeContacts';
 export function ContactsScreen(): ReactNode {
   const { t } = useTranslation();
   const feed = useFeed('contacts');
-  const groups = groupContacts(useContacts());
   const refreshControl = useFeedRefresh();
+  const rows = groupContacts(useContacts()).flatMap(({ contacts }) =>
+    contacts.map((contact, index): ContactRow => ({
+      contact,
+      isFirstOfGroup: index === 0,
+      isLastOfGroup: index === contacts.length - 1,
+    })),
+  );
   return (
     <Screen title={t('contacts.title')}>
-      <ScrollContent refreshControl={refreshControl}>
+      <ListHeader>
         <FeedNotices feed={feed} />
-        {groups.map(({ group, contacts }) => (
-          <ContactGroupCard key={group} group={group} contacts={contacts} />
-        ))}
-        <Typography variant="caption" color="textSecondary">
-          {t('contacts.abroadNote')}
-        </Typography>
-      </ScrollContent>
+      </ListHeader>
+      <VirtualList
+        isContinuous
+        data={rows}
+        keyExtractor={({ contact }) => contact.id}
+        renderItem={({ item }) => <ContactItem {...item} />}
+        refreshControl={refreshControl}
+        ListFooterComponent={
+          <Typography variant="caption" color="textSecondary">
+            {t('contacts.abroadNote')}
+          </Typography>
+        }
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { Typography } from '@/components/ui/Typography';
 import { HelpActions } from '@/features/help/HelpActions';
 import { ScriptCard } from '@/features/help/ScriptCard';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedRefresh } from '@/components/feed/useFeedRefresh';
 import { LocationAlert } from '@/components/position/LocationAlert';
-import { ScrollContent } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { HomeTiles } from '@/features/home/HomeTiles';
 import { PositionCard } from '@/features/home/PositionCard';
 import { RestrictionBanner } from '@/features/home/RestrictionBanner';

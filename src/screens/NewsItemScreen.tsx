@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingItemScreen } from '@/components/feed/MissingItemScreen';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/context/LanguageProvider';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { ListCard } from '@/components/ui/Card';
 import { InlineAlert } from '@/components/ui/InlineAlert';
 import { SwitchItem } from '@/components/ui/SwitchItem';

@@ -15,7 +15,13 @@ export function RestrictionScreen({ route }: RouteProps<'Restriction'>): ReactNo
   const restriction = feed.items.find(({ id }) => id === route.params.id);
   const phase = restriction ? getRestrictionPhase(restriction, now) : 'expired';
   if (!restriction || phase === 'expired')
-    return <MissingItemScreen title={t('traffic.restriction')} feed={feed} />;
+    return (
+      <MissingItemScreen
+        title={t('traffic.restriction')}
+        feed={feed}
+        hasExpired={restriction !== undefined}
+      />
+    );
   return (
     <Screen title={t('traffic.restriction')}>
       <RestrictionDetails restriction={restriction} phase={phase} />

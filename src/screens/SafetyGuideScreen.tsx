@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { ListCard } from '@/components/ui/Card';
 import { ListItem } from '@/components/ui/ListItem';
 import { SAFETY_ICONS } from '@/features/safety/safetyIcons';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { useStores } from '@/context/AppContext';
 import { SafetyNotice } from '@/features/onboarding/SafetyNotice';
-import { useHandOff } from '@/hooks/useHandOff';
+import { useExternalApps } from '@/hooks/useExternalApps';
 import { PATROL_NUMBER } from '@/lib/contacts/bundledContacts';
 import { layout } from '@/theme/layout';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
@@ -15,7 +15,7 @@ export function SafetyNoticeScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { records, position } = useStores();
-  const { dialNumber } = useHandOff();
+  const { dialNumber } = useExternalApps();
 
   function acceptNotice(): void {
     // The system prompt opens over Home, so a prompt that never answers cannot keep help away.

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeroText, HeroTitle } from '@/components/position/HeroText';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { Card } from '@/components/ui/Card';
 import { CorridorDiagram } from '@/features/safety/CorridorDiagram';
 import { SafetySteps } from '@/features/safety/SafetySteps';

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { Button } from '@/components/ui/Button';
 import { useVehicleForm } from '@/features/vehicles/useVehicleForm';
 import { VehicleFormFields } from '@/features/vehicles/VehicleFormFields';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, ScrollContent } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { StorageAlert } from '@/components/StorageAlert';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';

@@ -18,6 +18,7 @@ export interface FeedCache {
   restore(): Promise<void>;
   /** Fetches and stores the list if it is older than `staleTimeMs`. A rejection keeps the old list. */
   fetchList(endpoint: FeedEndpoint, staleTimeMs: number): Promise<void>;
+  cancelRequests(): void;
   /** Cancels all requests and deletes every list. */
   clear(): Promise<void>;
 }
@@ -48,6 +49,8 @@ export function createFeedCache(feedClient: FeedClient, storage: KeyValueStorage
   });
   let hasReadStorage = false;
   let clearCount = 0;
+  // The query's own signal would also abort when the last screen that shows the list closes.
+  let abortController = new AbortController();
 
   // persistQueryClientRestore is not used, because it deletes the cache after one failed read.
   async function restore(): Promise<void> {
@@ -89,18 +92,25 @@ export function createFeedCache(feedClient: FeedClient, storage: KeyValueStorage
     await queryClient.fetchQuery({
       queryKey,
       staleTime: staleTimeMs,
-      queryFn: async ({ signal }) =>
-        parseFeed(endpoint, await feedClient.fetchBody(endpoint, signal)),
+      queryFn: async () =>
+        parseFeed(endpoint, await feedClient.fetchBody(endpoint, abortController.signal)),
     });
     const syncTime = getSyncTime();
     if (syncTime > 0 && syncTime !== previousSyncTime) void save();
   }
 
+  function cancelRequests(): void {
+    void queryClient.cancelQueries();
+    abortController.abort();
+    abortController = new AbortController();
+  }
+
   async function clear(): Promise<void> {
     clearCount++;
+    cancelRequests();
     queryClient.clear();
     await persister.removeClient();
   }
 
-  return { queryClient, restore, fetchList, clear };
+  return { queryClient, restore, fetchList, cancelRequests, clear };
 }

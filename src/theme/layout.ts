@@ -5,7 +5,7 @@ import { SCREEN_GUTTER, spacing } from './tokens';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  hidden: { display: 'none' },
+
   gutter: { paddingHorizontal: SCREEN_GUTTER },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

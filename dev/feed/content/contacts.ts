@@ -19,7 +19,6 @@ export function createContacts(): Contact[] {
     createContact('patrol', 'Patrol SMS line', `${FICTIONAL_PREFIX} 100`, { smsCapable: true }),
     createContact('emergency', 'European emergency number', '112', { tollFree: true }),
     createContact('operator', 'Operations centre', `${FICTIONAL_PREFIX} 200`),
-    createContact('operator', 'PR1BINA control room', `${FICTIONAL_PREFIX} 202`),
     createContact('operator', 'D4R7 control room', `${FICTIONAL_PREFIX} 201`),
     createContact('border', 'Brodské crossing (Czechia)', `${FICTIONAL_PREFIX} 300`),
     createContact('border', 'Jarovce crossing (Austria)', `${FICTIONAL_PREFIX} 301`),

@@ -65,7 +65,7 @@ export const CONTENT_STATES: AppState[] = [
     name: 'rest-area--no-maps-app',
     controls: { externalApps: 'failure' },
     steps: [openRestAreas, { tap: firstRestArea }, { tap: 'common.navigate' }],
-    expected: 'handOff.mapsFailedTitle',
+    expected: 'externalApps.mapsFailedTitle',
   },
   {
     name: 'sites--no-position',

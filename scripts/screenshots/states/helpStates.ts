@@ -90,7 +90,7 @@ const otherStates: AppState[] = [
     name: 'help--dialer-failed',
     controls: { externalApps: 'failure' },
     steps: [{ tap: 'help.phonePatrol' }],
-    expected: 'handOff.dialYourself',
+    expected: 'externalApps.dialYourself',
   },
   { name: 'script', steps: [{ tap: 'script.title' }], expected: 'script.plate' },
   { name: 'safety-guide', steps: [{ tap: 'safety.title' }], expected: 'safety.speed.title' },

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ListHeader } from '@/components/feed/ListHeader';
 import { useBottomInset } from '@/components/Screen';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -17,7 +17,7 @@ interface MapLayoutProps extends PropsWithChildren {
   onPinPress?: (id: string) => void;
   /** Shown above the map. */
   header?: ReactNode;
-  /** Shown between the map and the children, also while the map is expanded. */
+  /** Shown between the map and the children. */
   filters?: ReactNode;
   /** Keeps the map short on tall screens too. */
   isCompact?: boolean;
@@ -41,13 +41,19 @@ export function MapLayout({
   const mapHeight =
     MAP_HEIGHTS[isCompact || height / fontScale < SHORT_SCREEN_HEIGHT ? 'short' : 'regular'];
 
+  // The expanded map lies over the other parts. They stay laid out, so the list keeps its position.
   return (
-    <View style={[layout.fill, isExpanded && { paddingBottom: bottomInset }]}>
-      <View style={isExpanded && layout.hidden}>
+    <View style={layout.fill}>
+      <View collapsable={false} aria-hidden={isExpanded}>
         <ListHeader>{header}</ListHeader>
       </View>
       <View
-        style={[styles.frame, isExpanded ? styles.expanded : [styles.card, { height: mapHeight }]]}
+        collapsable={false}
+        style={
+          isExpanded
+            ? [StyleSheet.absoluteFill, styles.expanded, { paddingBottom: bottomInset }]
+            : [styles.card, { height: mapHeight }]
+        }
       >
         <MapView
           content={content}
@@ -56,19 +62,28 @@ export function MapLayout({
           onToggleExpanded={toggleExpanded}
         />
       </View>
-      {filters && <ListHeader>{filters}</ListHeader>}
-      <View style={isExpanded ? layout.hidden : layout.fill}>{children}</View>
+      <View collapsable={false} aria-hidden={isExpanded} style={layout.fill}>
+        {filters && <ListHeader>{filters}</ListHeader>}
+        {children}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { overflow: 'hidden', marginBottom: spacing.sm, borderColor: colors.border },
   card: {
+    overflow: 'hidden',
     marginTop: spacing.xs,
+    marginBottom: spacing.sm,
     marginHorizontal: SCREEN_GUTTER,
     borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.card,
   },
-  expanded: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 },
+  expanded: {
+    zIndex: 1,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
 }));

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -34,13 +35,18 @@ export function MapView({
   const colors = useColors();
   const { MapHost } = useServices();
   const userPosition = useCoordinates(POSITION_FRACTION_DIGITS);
-  const bridge = useMapBridge({ content, userPosition, colors, onPinPress });
+  const isVisible = useIsFocused();
+  const bridge = useMapBridge({ content, userPosition, colors, isVisible, onPinPress });
+  // Creating a WebView is slow, so the list is drawn first.
+  const isHostMounted = useDeferredValue(true, false);
   const controlProps = { color: 'textPrimary', style: styles.control } as const;
   const isReady = bridge.status === 'ready';
 
   return (
     <View style={layout.fill}>
-      <MapHost key={bridge.hostKey} {...bridge.hostProps} accessibilityLabel={t('map.label')} />
+      {isHostMounted && (
+        <MapHost key={bridge.hostKey} {...bridge.hostProps} accessibilityLabel={t('map.label')} />
+      )}
       {!isReady && (
         <View style={[StyleSheet.absoluteFill, layout.centered, styles.cover]}>
           <Typography variant="label" color="textSecondary" style={layout.centeredText}>

@@ -40,7 +40,7 @@ export function BottomSheet({ sheet, onClose }: BottomSheetProps): ReactNode {
   if (!shownValue) return null;
   const { title, message, content, options, actions } = shownValue;
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
-  const closeAndRun = (callback?: () => void): void => {
+  const selectAction = (callback?: () => void): void => {
     onClose();
     callback?.();
   };
@@ -82,7 +82,11 @@ export function BottomSheet({ sheet, onClose }: BottomSheetProps): ReactNode {
           {options && (
             <ListCard>
               {options.map((option, index) => (
-                <OptionItem key={index} {...option} onSelect={() => closeAndRun(option.onSelect)} />
+                <OptionItem
+                  key={index}
+                  {...option}
+                  onSelect={() => selectAction(option.onSelect)}
+                />
               ))}
             </ListCard>
           )}
@@ -91,7 +95,7 @@ export function BottomSheet({ sheet, onClose }: BottomSheetProps): ReactNode {
               key={label}
               label={label}
               variant={variant}
-              onPress={() => closeAndRun(onPress)}
+              onPress={() => selectAction(onPress)}
             />
           ))}
         </ScrollView>

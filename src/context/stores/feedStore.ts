@@ -71,7 +71,7 @@ export function createFeedStore(
       cancelIdleCallback(idleCallbackId);
       stopResume();
       stopReconnect();
-      void getCache().queryClient.cancelQueries();
+      getCache().cancelRequests();
     };
   }
 

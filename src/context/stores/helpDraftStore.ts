@@ -8,6 +8,8 @@ export interface HelpDraft {
   /** Null selects the default vehicle. */
   vehicleId: string | null;
   manualLocation: ManualLocation | null;
+  /** The SMS in progress. Setting it to null stops one that still waits for a fresh position. */
+  smsAttempt: { phase: 'locating' | 'composing' } | null;
 }
 
 export type HelpDraftStore = StoreApi<HelpDraft>;
@@ -17,5 +19,6 @@ export function createHelpDraftStore(): HelpDraftStore {
     incidentType: null,
     vehicleId: null,
     manualLocation: null,
+    smsAttempt: null,
   }));
 }

@@ -27,7 +27,7 @@ export interface PositionStore extends StoreApi<PositionState> {
   /** Resolves at once with a current fix, else when a new one arrives, and after 5 s at the latest. */
   refreshPosition(): Promise<void>;
   /** Recomputes the age of the position, and returns it. */
-  getCurrentPosition(): Position | null;
+  updatePosition(): Position | null;
   chooseCourse(course: Course): void;
 }
 
@@ -42,7 +42,7 @@ export function createPositionStore(location: LocationService, system: SystemSto
   let intervalMs = DEFAULT_INTERVAL_MS;
   let stopWatch: Unsubscribe | null = null;
 
-  function getCurrentPosition(): Position | null {
+  function updatePosition(): Position | null {
     const { access } = store.getState();
     const position = access && getPosition(track, access, Date.now());
     store.setState({ position });
@@ -51,7 +51,7 @@ export function createPositionStore(location: LocationService, system: SystemSto
 
   function setTrack(newTrack: Track): void {
     track = newTrack;
-    getCurrentPosition();
+    updatePosition();
   }
 
   function handleFix(fix: Fix): void {
@@ -62,7 +62,7 @@ export function createPositionStore(location: LocationService, system: SystemSto
     stopWatch?.();
     stopWatch = null;
     if (!isStarted || !system.getState().isForeground) return;
-    const ageTimer = setInterval(getCurrentPosition, intervalMs);
+    const ageTimer = setInterval(updatePosition, intervalMs);
     const accessTimer = setInterval(() => void checkAccess(), ACCESS_CHECK_INTERVAL_MS);
     const isAvailable = isLocationAvailable(store.getState().access);
     const stopFixes = isAvailable ? location.watchFixes(intervalMs, handleFix) : null;
@@ -86,7 +86,7 @@ export function createPositionStore(location: LocationService, system: SystemSto
   }
 
   function handleResume(): void {
-    getCurrentPosition();
+    updatePosition();
     void applyAccess(location.getAccess());
   }
 
@@ -114,7 +114,7 @@ export function createPositionStore(location: LocationService, system: SystemSto
   async function refreshPosition(): Promise<void> {
     const isCurrent = (position: Position | null): boolean =>
       position !== null && !position.isStale;
-    if (isCurrent(getCurrentPosition()) || !isLocationAvailable(store.getState().access)) return;
+    if (isCurrent(updatePosition()) || !isLocationAvailable(store.getState().access)) return;
 
     let unsubscribe: Unsubscribe | undefined;
     const currentFixArrival = new Promise<void>((resolve) => {
@@ -129,7 +129,7 @@ export function createPositionStore(location: LocationService, system: SystemSto
     ...store,
     start,
     refreshPosition,
-    getCurrentPosition,
+    updatePosition,
     requestAccess: () => applyAccess(location.requestAccess()),
     chooseCourse: (course) => setTrack(chooseCourse(track, course)),
     requestFrequentFixes() {

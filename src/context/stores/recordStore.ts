@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createSerialQueue } from '@/lib/createSerialQueue';
 import {
   INITIAL_RECORDS,
   type RecordName,
@@ -41,13 +42,7 @@ export function createRecordStore(
     RECORD_NAMES.map((name) => [name, []]),
   );
   const unsavedNames = new Set<RecordName>();
-  let queue = Promise.resolve();
-
-  function enqueue(operation: () => Promise<void>): Promise<void> {
-    const result = queue.then(operation);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createSerialQueue();
 
   async function loadRecord(name: RecordName): Promise<StorageFault | null> {
     const result = await readRecord(storage, name).catch(() => null);

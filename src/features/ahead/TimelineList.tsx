@@ -8,7 +8,7 @@ import { useFeed } from '@/hooks/useFeed';
 import type { RouteOrigin } from '@/lib/ahead/routeOrigin';
 import type { FeedEndpoint } from '@/lib/feed/types';
 import { TimelineRow } from './TimelineRow';
-import { useListHold } from './useListHold';
+import { useFrozenOrigin } from './useFrozenOrigin';
 import { useTimeline, type TimelineFilter } from './useTimeline';
 
 const ENDPOINT_BY_FILTER: Partial<Record<TimelineFilter, FeedEndpoint>> = {
@@ -28,7 +28,7 @@ export function TimelineList({ origin, filter, onClearFilter }: TimelineListProp
   const { t } = useTranslation();
   const refreshControl = useFeedRefresh();
   const feed = useFeed(ENDPOINT_BY_FILTER[filter] ?? 'restrictions');
-  const { listOrigin, scrollHandlers } = useListHold(origin);
+  const { listOrigin, scrollHandlers } = useFrozenOrigin(origin);
   const items = useTimeline(listOrigin, filter);
   return (
     <VirtualList

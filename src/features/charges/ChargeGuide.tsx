@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListItem } from '@/components/ui/ListItem';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Typography } from '@/components/ui/Typography';
-import { useHandOff } from '@/hooks/useHandOff';
+import { useExternalApps } from '@/hooks/useExternalApps';
 import { spacing } from '@/theme/tokens';
 
 const SELLERS = [
@@ -17,7 +17,7 @@ const SELLERS = [
 /** Who needs which charge, with links to the official sellers. */
 export function ChargeGuide(): ReactNode {
   const { t } = useTranslation();
-  const { openWebsite } = useHandOff();
+  const { openWebsite } = useExternalApps();
   return (
     <View style={styles.guide}>
       <Typography variant="caption" color="textSecondary">

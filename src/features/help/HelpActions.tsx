@@ -15,13 +15,8 @@ import { useHelpSms } from './useHelpSms';
 export function HelpActions({ report }: { report: HelpReport }): ReactNode {
   const { t } = useTranslation();
   const { phoneNumber } = usePatrolNumbers();
-  const recordAndDial = useHelpCall();
-  const { sendSms, cancelPendingSms, isLocating } = useHelpSms(recordAndDial);
-
-  function callNumber(number: string): void {
-    cancelPendingSms();
-    recordAndDial(number);
-  }
+  const callNumber = useHelpCall();
+  const { sendSms, isLocating } = useHelpSms();
   const callPatrol = (): void => callNumber(phoneNumber);
   const callEmergency = (): void => callNumber(EMERGENCY_NUMBER);
 

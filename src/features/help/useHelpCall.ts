@@ -1,12 +1,14 @@
 import { useRef } from 'react';
-import { useHandOff } from '@/hooks/useHandOff';
+import { useStores } from '@/context/AppContext';
+import { useExternalApps } from '@/hooks/useExternalApps';
 import { useRequestLog } from './useRequestLog';
 
 const DOUBLE_TAP_INTERVAL_MS = 1500;
 
 /** Returns a function that records a call and dials. A repeated tap on the same number is ignored. */
 export function useHelpCall(): (phoneNumber: string) => void {
-  const { dialNumber } = useHandOff();
+  const { dialNumber } = useExternalApps();
+  const { helpDraft } = useStores();
   const requestLog = useRequestLog();
   const lastCall = useRef({ phoneNumber: '', time: 0 });
 
@@ -17,6 +19,8 @@ export function useHelpCall(): (phoneNumber: string) => void {
       Math.abs(time - lastCall.current.time) < DOUBLE_TAP_INTERVAL_MS;
     if (isRepeated) return;
     lastCall.current = { phoneNumber, time };
+    // A composer must not open during the call.
+    helpDraft.setState({ smsAttempt: null });
     requestLog.addRequest(requestLog.getCurrentReport(), 'phone', phoneNumber);
     dialNumber(phoneNumber);
   };

@@ -1,11 +1,41 @@
 import { useEffect } from 'react';
 import { useServices, useStores } from '@/context/AppContext';
+import type { AppStores } from '@/context/createAppStores';
+import { getManualAnchor, hasLeftAnchor, type ManualAnchor } from '@/lib/help/manualLocation';
+import type { Unsubscribe } from '@/services/types';
+
+/** Clears a location entered by hand once a fix shows that the car has moved on. */
+function watchManualLocation({ helpDraft, position }: AppStores): Unsubscribe {
+  let anchor: ManualAnchor | null = null;
+  const stopDraft = helpDraft.subscribe(({ manualLocation }, previousDraft) => {
+    if (manualLocation === previousDraft.manualLocation) return;
+    anchor =
+      manualLocation && (position.getState().position?.fix ?? getManualAnchor(manualLocation));
+  });
+  const stopPosition = position.subscribe((state) => {
+    const fix = state.position?.fix;
+    if (!fix || !helpDraft.getState().manualLocation) return;
+    anchor ??= fix;
+    if (hasLeftAnchor(anchor, fix)) helpDraft.setState({ manualLocation: null });
+  });
+  return () => {
+    stopDraft();
+    stopPosition();
+  };
+}
 
 /** While Call for help is in the stack: the screen stays on, fixes come every second, and the draft lasts. */
 export function useHelpSession(): void {
   const { device } = useServices();
-  const { position, helpDraft } = useStores();
+  const stores = useStores();
+  const { position, helpDraft, system } = stores;
   useEffect(() => device.keepScreenAwake(), [device]);
   useEffect(() => position.requestFrequentFixes(), [position]);
+  useEffect(() => watchManualLocation(stores), [stores]);
+  // Android may never settle the composer's promise, so a return to the app also ends the attempt.
+  useEffect(
+    () => system.onResume(() => helpDraft.setState({ smsAttempt: null })),
+    [system, helpDraft],
+  );
   useEffect(() => () => helpDraft.setState(helpDraft.getInitialState()), [helpDraft]);
 }

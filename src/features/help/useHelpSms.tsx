@@ -1,42 +1,27 @@
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useServices, useStores } from '@/context/AppContext';
 import { usePatrolNumbers } from '@/hooks/useContacts';
 import { buildSmsText } from '@/lib/help/buildSmsText';
 import { SmsPreview } from './SmsPreview';
 import { useDirectionOptions } from './useDirectionOptions';
+import { useHelpCall } from './useHelpCall';
 import { useRequestLog } from './useRequestLog';
 
 interface HelpSms {
   sendSms(): void;
-  /** Stops an SMS that is still waiting for a fresh position. */
-  cancelPendingSms(): void;
   isLocating: boolean;
 }
 
-export function useHelpSms(callNumber: (phoneNumber: string) => void): HelpSms {
+export function useHelpSms(): HelpSms {
   const { t } = useTranslation();
   const { smsComposer, device } = useServices();
-  const { position, overlay, system } = useStores();
+  const { position, overlay, helpDraft } = useStores();
   const { phoneNumber, smsNumber } = usePatrolNumbers();
   const requestLog = useRequestLog();
   const getDirectionOptions = useDirectionOptions();
-  const [isLocating, setIsLocating] = useState(false);
-  const activeAttempt = useRef<symbol | null>(null);
-
-  function cancelPendingSms(): void {
-    activeAttempt.current = null;
-    setIsLocating(false);
-  }
-
-  useEffect(() => {
-    // Android may never settle the composer's promise, so a return to the app also ends the attempt.
-    const stopResume = system.onResume(cancelPendingSms);
-    return () => {
-      stopResume();
-      activeAttempt.current = null;
-    };
-  }, [system]);
+  const callNumber = useHelpCall();
+  const isLocating = useStore(helpDraft, (draft) => draft.smsAttempt?.phase === 'locating');
 
   async function openComposer(): Promise<void> {
     const report = requestLog.getCurrentReport();
@@ -64,20 +49,22 @@ export function useHelpSms(callNumber: (phoneNumber: string) => void): HelpSms {
   }
 
   async function refreshAndCompose(): Promise<void> {
-    if (activeAttempt.current) return;
-    const attempt = Symbol();
-    activeAttempt.current = attempt;
+    if (helpDraft.getState().smsAttempt) return;
+    const locatingAttempt = { phase: 'locating' } as const;
+    helpDraft.setState({ smsAttempt: locatingAttempt });
     device.playHaptic();
-    setIsLocating(true);
     await position.refreshPosition();
-    if (activeAttempt.current !== attempt) return;
-    setIsLocating(false);
+    if (helpDraft.getState().smsAttempt !== locatingAttempt) return;
+
+    const composingAttempt = { phase: 'composing' } as const;
+    helpDraft.setState({ smsAttempt: composingAttempt });
     await openComposer();
-    if (activeAttempt.current === attempt) activeAttempt.current = null;
+    if (helpDraft.getState().smsAttempt === composingAttempt)
+      helpDraft.setState({ smsAttempt: null });
   }
 
   function sendSms(): void {
-    if (activeAttempt.current) return;
+    if (helpDraft.getState().smsAttempt) return;
     const { helpRoad } = requestLog.getCurrentReport().location;
     if (!helpRoad || helpRoad.direction) return void refreshAndCompose();
 
@@ -97,5 +84,5 @@ export function useHelpSms(callNumber: (phoneNumber: string) => void): HelpSms {
     });
   }
 
-  return { sendSms, cancelPendingSms, isLocating };
+  return { sendSms, isLocating };
 }

@@ -18,11 +18,7 @@ export function useRequestLog(): RequestLog {
   const { position, helpDraft, records } = useStores();
   return {
     getCurrentReport: () =>
-      buildHelpReport(
-        position.getCurrentPosition(),
-        helpDraft.getState(),
-        records.getState().vehicles,
-      ),
+      buildHelpReport(position.updatePosition(), helpDraft.getState(), records.getState().vehicles),
     addRequest(report, channel, recipient) {
       const createdAt = new Date().toISOString();
       const request = createRequest(report, {

@@ -45,6 +45,6 @@ export function useSharePosition(): (location: HelpLocation) => void {
     ];
     linkOpener
       .shareText(joinParts(lines, '\n'))
-      .catch(() => overlay.showToast('handOff.shareFailed'));
+      .catch(() => overlay.showToast('externalApps.shareFailed'));
   };
 }

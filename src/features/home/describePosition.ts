@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import { isLocationAvailable } from '@/context/stores/positionStore';
 import type { Formatter } from '@/i18n/createFormatter';
-import { isOutsideSlovakia } from '@/lib/geo/isOutsideSlovakia';
+
 import type { LocationAccess } from '@/lib/position/fix';
 import type { Position } from '@/lib/position/getPosition';
+import { isPositionAbroad } from '@/lib/position/isPositionAbroad';
 import { findNeighbouringExits } from '@/lib/road/exits';
 import { getDestination, getDistanceAhead } from '@/lib/road/network';
 import type { RoadPosition } from '@/lib/road/types';
@@ -40,9 +41,9 @@ export function describePosition(
       : { title: t('position.unknown'), message: t('help.stillPossible') };
   }
 
-  const { roadPosition, tunnel, fix } = position;
+  const { roadPosition, tunnel } = position;
   if (!roadPosition) {
-    if (isOutsideSlovakia(fix, fix.accuracyM))
+    if (isPositionAbroad(position))
       return { title: t('position.abroad'), message: t('home.abroadHint') };
     return position.isInaccurate
       ? { title: t('position.roadUnknown'), message: t('home.inaccurateHint') }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '@/context/AppContext';
-import { MOVING_SPEED_KMH } from '@/lib/position/track';
+import { reportsDrivingSpeed } from '@/lib/position/movement';
 import { MINUTE_MS } from '@/lib/time';
 
 const CONFIRMATION_EXPIRY_MS = 15 * MINUTE_MS;
@@ -12,8 +12,7 @@ export function usePassengerCheck(): { needsConfirmation: boolean; confirmPassen
   const [isPassenger, setIsPassenger] = useState(false);
   const isMoving = useStore(
     position,
-    (state) =>
-      state.position?.isStale === false && (state.position.fix.speedKmh ?? 0) > MOVING_SPEED_KMH,
+    (state) => state.position?.isStale === false && reportsDrivingSpeed(state.position.fix),
   );
 
   useEffect(() => {

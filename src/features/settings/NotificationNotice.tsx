@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { InlineAlert } from '@/components/ui/InlineAlert';
 import { useStores } from '@/context/AppContext';
-import { useHandOff } from '@/hooks/useHandOff';
+import { useExternalApps } from '@/hooks/useExternalApps';
 
 /** Explains why notifications are off although the user turned them on. */
 export function NotificationNotice(): ReactNode {
   const { t } = useTranslation();
-  const { openAppSettings } = useHandOff();
+  const { openAppSettings } = useExternalApps();
   const notice = useStore(useStores().notifications, (state) => state.notice);
   if (!notice) return null;
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FactCard } from '@/components/FactCard';
 import { FeedNotices } from '@/components/feed/FeedNotices';
 import { MapLayout } from '@/components/map/MapLayout';
-import { ScrollContent } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Typography } from '@/components/ui/Typography';

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@/lib/time';
+
 const ISO_DATE_TIME =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:Z|([+-])([01]\d|2[0-3])(?::?([0-5]\d))?)$/i;
-const MINUTE_MS = 60_000;
 
 /**
  * Converts an ISO 8601 datetime to UTC, in the format of `Date.toISOString`. Returns undefined for

@@ -1,9 +1,14 @@
-import { isOutsideSlovakia } from '@/lib/geo/isOutsideSlovakia';
 import type { Position } from '@/lib/position/getPosition';
-import { locateKm } from '@/lib/road/locateKm';
+import { isPositionAbroad } from '@/lib/position/isPositionAbroad';
+
 import { getSection } from '@/lib/road/network';
 import type { Direction, RoadOperator } from '@/lib/road/types';
-import { getManualDestinations, parseKm, type ManualLocation } from './manualLocation';
+import {
+  getManualDestinations,
+  locateManualEntry,
+  parseKm,
+  type ManualLocation,
+} from './manualLocation';
 
 export interface HelpRoad {
   road: string;
@@ -29,7 +34,7 @@ function getManualRoad(manual: ManualLocation): HelpRoad | null {
   const destinations = getManualDestinations(manual);
   if (manual.road === null || destinations === null) return null;
   const km = parseKm(manual.kmText);
-  const location = km === null ? null : locateKm(manual.road, km);
+  const location = locateManualEntry(manual);
   return {
     road: manual.road,
     direction: manual.direction,
@@ -64,7 +69,7 @@ export function getHelpLocation(
   manual: ManualLocation | null,
 ): HelpLocation {
   const helpRoad = (manual && getManualRoad(manual)) ?? getMeasuredRoad(position);
-  const isAbroad = position !== null && isOutsideSlovakia(position.fix, position.fix.accuracyM);
+  const isAbroad = position !== null && isPositionAbroad(position);
   return { position, helpRoad, isAbroad };
 }
 

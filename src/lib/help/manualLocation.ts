@@ -1,8 +1,13 @@
+import { getDistanceM } from '@/lib/geo/coordinates';
+import type { Fix } from '@/lib/position/fix';
 import { locateKm } from '@/lib/road/locateKm';
 import { getRoadDestinations, getSection } from '@/lib/road/network';
-import type { Direction } from '@/lib/road/types';
+import { getLocationCoordinates } from '@/lib/road/roadPoints';
+import type { Direction, RoadLocation } from '@/lib/road/types';
 
 export const MAX_MANUAL_KM = 999;
+/** Covers the spacing of the markers and the error of an estimated km. */
+const MAX_ANCHOR_DISTANCE_M = 1000;
 
 /** What the user has entered by hand. */
 export interface ManualLocation {
@@ -21,13 +26,29 @@ export function parseKm(text: string): number | null {
   return km <= MAX_MANUAL_KM ? km : null;
 }
 
-/** The destinations at the entered km, or those of the whole road where the km is not located. */
-export function getManualDestinations({
-  road,
-  kmText,
-}: ManualLocation): Record<Direction, string> | null {
-  if (road === null) return null;
+/** The entered marker on the road reference, or null if it is incomplete or not located. */
+export function locateManualEntry({ road, kmText }: ManualLocation): RoadLocation | null {
   const km = parseKm(kmText);
-  const location = km === null ? null : locateKm(road, km);
-  return location ? getSection(location.sectionId).destinations : getRoadDestinations(road);
+  return road === null || km === null ? null : locateKm(road, km);
+}
+
+/** The destinations at the entered km, or those of the whole road where the km is not located. */
+export function getManualDestinations(manual: ManualLocation): Record<Direction, string> | null {
+  if (manual.road === null) return null;
+  const location = locateManualEntry(manual);
+  return location ? getSection(location.sectionId).destinations : getRoadDestinations(manual.road);
+}
+
+/** Where the car was when the location was entered. */
+export type ManualAnchor = Pick<Fix, 'lat' | 'lon' | 'accuracyM'>;
+
+/** The anchor of an entry that was made without a fix. */
+export function getManualAnchor(manual: ManualLocation): ManualAnchor | null {
+  const location = locateManualEntry(manual);
+  return location && { ...getLocationCoordinates(location), accuracyM: null };
+}
+
+export function hasLeftAnchor(anchor: ManualAnchor, fix: Fix): boolean {
+  const uncertaintyM = (anchor.accuracyM ?? 0) + (fix.accuracyM ?? 0);
+  return getDistanceM(anchor, fix) > MAX_ANCHOR_DISTANCE_M + uncertaintyM;
 }

@@ -1,12 +1,16 @@
 import { getSection } from '@/lib/road/network';
 import type { RoadPosition, Tunnel } from '@/lib/road/types';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { SECOND_MS } from '@/lib/time';
 import type { Fix, LocationAccess } from './fix';
-import { findTrackTunnel, getTrackRoadPositions, type Track } from './track';
+import {
+  findTrackTunnel,
+  getTrackRoadPositions,
+  MAX_FIX_AGE_MS,
+  MAX_TUNNEL_FIX_AGE_MS,
+  type Track,
+} from './track';
 
 const STALE_AGE_MS = 30 * SECOND_MS;
-const MAX_AGE_MS = 10 * MINUTE_MS;
-const MAX_TUNNEL_AGE_MS = HOUR_MS;
 /** At a tunnel, a last fix of this age means that the car has lost the signal inside. */
 const TUNNEL_SIGNAL_LOSS_AGE_MS = 10 * SECOND_MS;
 const MAX_PRECISE_ACCURACY_M = 100;
@@ -37,7 +41,7 @@ export function getPosition(track: Track, access: LocationAccess, now: number): 
     access === 'approximate' ? [] : getTrackRoadPositions(track);
   const tunnel =
     roadPosition && ageMs > TUNNEL_SIGNAL_LOSS_AGE_MS ? findTrackTunnel(track, roadPosition) : null;
-  if (ageMs > (tunnel ? MAX_TUNNEL_AGE_MS : MAX_AGE_MS)) return null;
+  if (ageMs > (tunnel ? MAX_TUNNEL_FIX_AGE_MS : MAX_FIX_AGE_MS)) return null;
 
   const isStale = ageMs > STALE_AGE_MS;
   const isOutdated = tunnel !== null || (isStale && track.isMoving);

@@ -2,10 +2,12 @@ import { getAngleBetween, getBearing, getDistanceM } from '@/lib/geo/coordinates
 import { SECOND_MS } from '@/lib/time';
 import type { Fix } from './fix';
 
-export const MOVING_SPEED_KMH = 10;
+const MOVING_SPEED_KMH = 10;
 const MAX_POSSIBLE_SPEED_KMH = 300;
 const MIN_PAIR_DISTANCE_M = 50;
 const MAX_CONTINUED_TURN_DEGREES = 45;
+/** Less accurate fixes jump by 50 m or more while the receiver settles. */
+const MAX_SETTLED_ACCURACY_M = 15;
 
 /** A clock that was set back counts as the same interval forwards. */
 export function getIntervalMs(from: Fix, to: Fix): number {
@@ -52,7 +54,7 @@ function isDriven(earlierFixes: Fix[], origin: Fix, fix: Fix): boolean {
   if (wasStanding && fix.speedKmh !== null) return false;
 
   const previousOrigin = findOrigin(earlierFixes.slice(earlierFixes.indexOf(origin) + 1), origin);
-  if (!previousOrigin) return reportsDrivingSpeed(origin) || earlierFixes.length === 1;
+  if (!previousOrigin) return reportsDrivingSpeed(origin);
   const turnDegrees = getAngleBetween(getBearing(previousOrigin, origin), getBearing(origin, fix));
   return turnDegrees <= MAX_CONTINUED_TURN_DEGREES;
 }
@@ -62,4 +64,16 @@ export function getDrivingHeading(earlierFixes: Fix[], fix: Fix): number | null 
   const origin = findOrigin(earlierFixes, fix);
   if (!origin || !exceedsWalkingSpeed(origin, fix)) return null;
   return isDriven(earlierFixes, origin, fix) ? getBearing(origin, fix) : null;
+}
+
+/**
+ * The heading between a track's first two fixes when neither reports a speed. Nothing confirms this
+ * movement, so it counts only for settled fixes, and must not replace a known direction.
+ */
+export function getInitialHeading(earlierFixes: Fix[], fix: Fix): number | null {
+  const origin = earlierFixes.length === 1 ? findOrigin(earlierFixes, fix) : undefined;
+  if (!origin || !exceedsWalkingSpeed(origin, fix)) return null;
+  const isUsable = ({ speedKmh, accuracyM }: Fix): boolean =>
+    speedKmh === null && (accuracyM ?? Infinity) <= MAX_SETTLED_ACCURACY_M;
+  return isUsable(origin) && isUsable(fix) ? getBearing(origin, fix) : null;
 }

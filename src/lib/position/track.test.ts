@@ -37,6 +37,38 @@ describe('the direction', () => {
     expect(getDirection(track)).toBe('A');
   });
 
+  it('does not come from one correction of an unsettled fix', () => {
+    const unsettledFix = { ...createD1Fix(41.27, 0, null), accuracyM: 20 };
+    const track = buildTrack([unsettledFix, createD1Fix(41.2, 2 * SECOND_MS, null)]);
+
+    expect(getDirection(track)).toBeNull();
+  });
+
+  it('is not reversed by the first two fixes after a phone call', () => {
+    const track = buildTrack([
+      createD1Fix(41.1, 0),
+      createD1Fix(41.2, 4 * SECOND_MS),
+      createD1Fix(41.27, 120 * SECOND_MS, null),
+      createD1Fix(41.2, 122 * SECOND_MS, null),
+    ]);
+
+    expect(getDirection(track)).toBe('A');
+  });
+
+  it('survives a coarse fix after a phone call', () => {
+    const coarseFix = { ...createD1Fix(42, 120 * SECOND_MS, null), accuracyM: 1500 };
+    const track = buildTrack([createD1Fix(41.1, 0), createD1Fix(41.2, 4 * SECOND_MS), coarseFix]);
+
+    expect(getDirection(track)).toBe('A');
+  });
+
+  it('survives a coarse fix from far away while the car is in a tunnel', () => {
+    const coarseFix = { ...createD1Fix(211, 300 * SECOND_MS, null), accuracyM: 1500 };
+    const track = buildTrack([createD1Fix(204.5, 0), createD1Fix(204.6, 4 * SECOND_MS), coarseFix]);
+
+    expect(getDirection(track)).toBe('A');
+  });
+
   it('does not come from movement at 10 km/h or less', () => {
     const track = buildTrack([
       createD1Fix(41.2, 0, null),

@@ -4,18 +4,19 @@ import { getDistanceAhead } from '@/lib/road/network';
 import { getSpanEnds } from '@/lib/road/spans';
 import { findTunnel } from '@/lib/road/tunnels';
 import type { Direction, RoadPosition, Tunnel } from '@/lib/road/types';
-import { HOUR_MS, SECOND_MS } from '@/lib/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
 import type { Fix } from './fix';
 import {
   exceedsWalkingSpeed,
   getDrivingHeading,
+  getInitialHeading,
   getIntervalMs,
   isImpossibleJump,
   reportsDrivingSpeed,
 } from './movement';
 
-export { MOVING_SPEED_KMH } from './movement';
-
+export const MAX_FIX_AGE_MS = 10 * MINUTE_MS;
+export const MAX_TUNNEL_FIX_AGE_MS = HOUR_MS;
 const MAX_ROAD_ACCURACY_M = 300;
 const MAX_PAIR_INTERVAL_MS = 30 * SECOND_MS;
 const MAX_RESUME_DISTANCE_M = 300;
@@ -98,8 +99,10 @@ function acceptFix(track: Track, fix: Fix): Track {
   const earlierFixes = track.fixes.filter(
     (earlier) => getIntervalMs(earlier, fix) <= MAX_PAIR_INTERVAL_MS,
   );
-  const heading = getDrivingHeading(earlierFixes, fix);
   const course = keepsCourse(track, fix) ? track.course : null;
+  const heading =
+    getDrivingHeading(earlierFixes, fix) ??
+    (course?.direction ? null : getInitialHeading(earlierFixes, fix));
   const isDriving = heading !== null && exceedsWalkingSpeed(earlierFixes[0]!, fix);
   return {
     fixes: [fix, ...earlierFixes],
@@ -115,9 +118,20 @@ function isDeliveredLate(lastFix: Fix, fix: Fix): boolean {
   return fix.timestamp < lastFix.timestamp && getIntervalMs(lastFix, fix) <= MAX_PAIR_INTERVAL_MS;
 }
 
+/** Whether `fix` is a coarse one, as from a cell tower, that says less than `lastFix` still does. */
+function isLessInformative(track: Track, lastFix: Fix, fix: Fix): boolean {
+  if (isAccurateForRoad(fix) || !isAccurateForRoad(lastFix)) return false;
+  const intervalMs = getIntervalMs(lastFix, fix);
+  const [lastPosition] = getTrackRoadPositions(track);
+  if (lastPosition && findTrackTunnel(track, lastPosition))
+    return intervalMs <= MAX_TUNNEL_FIX_AGE_MS;
+  return intervalMs <= MAX_FIX_AGE_MS && getDistanceM(lastFix, fix) <= (fix.accuracyM ?? 0);
+}
+
 export function addFix(track: Track, fix: Fix): Track {
   const [lastFix] = track.fixes;
   if (!lastFix) return acceptFix(track, fix);
+  if (isLessInformative(track, lastFix, fix)) return track;
   if (!isImpossibleJump(lastFix, fix)) {
     // A late fix is not the current position, but it can be the origin of the next heading.
     if (isDeliveredLate(lastFix, fix)) return { ...track, fixes: [lastFix, fix] };

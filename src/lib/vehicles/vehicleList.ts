@@ -3,7 +3,7 @@ import type { VehicleProfile } from '@/lib/records/types';
 export const MAX_VEHICLE_COUNT = 5;
 
 /** Makes `preferredId` the only default; else keeps the current one; else promotes the oldest. */
-function withOneDefault(vehicles: VehicleProfile[], preferredId?: string): VehicleProfile[] {
+function ensureSingleDefault(vehicles: VehicleProfile[], preferredId?: string): VehicleProfile[] {
   const defaultVehicle =
     vehicles.find((vehicle) => vehicle.id === preferredId) ??
     vehicles.find((vehicle) => vehicle.isDefault) ??
@@ -18,11 +18,11 @@ export function saveVehicle(vehicles: VehicleProfile[], vehicle: VehicleProfile)
   const updatedVehicles = isNew
     ? [...vehicles, vehicle]
     : vehicles.map((existing) => (existing.id === vehicle.id ? vehicle : existing));
-  return withOneDefault(updatedVehicles, vehicle.isDefault ? vehicle.id : undefined);
+  return ensureSingleDefault(updatedVehicles, vehicle.isDefault ? vehicle.id : undefined);
 }
 
 export function deleteVehicle(vehicles: VehicleProfile[], vehicleId: string): VehicleProfile[] {
-  return withOneDefault(vehicles.filter(({ id }) => id !== vehicleId));
+  return ensureSingleDefault(vehicles.filter(({ id }) => id !== vehicleId));
 }
 
 /** The vehicle chosen for one request, or the default when none is chosen or it was deleted. */

@@ -1,3 +1,4 @@
+import { truncateText } from '@/lib/format/text';
 import type { NewsItem, Restriction } from '@/lib/feed/types';
 import {
   buildMessageTopic,
@@ -10,13 +11,11 @@ import type { PushMessage } from '../types';
 
 /** More new items than this in one check become one summary. */
 const MAX_SINGLE_MESSAGE_COUNT = 3;
+/** In UTF-16 code units. */
 const MAX_TEXT_LENGTH = 240;
 
-/** Counts code points, so that no surrogate pair is split. */
-function truncateText(text: string): string {
-  const characters = [...text];
-  if (characters.length <= MAX_TEXT_LENGTH) return text;
-  return `${characters.slice(0, MAX_TEXT_LENGTH - 1).join('')}…`;
+function limitText(text: string): string {
+  return text.length <= MAX_TEXT_LENGTH ? text : `${truncateText(text, MAX_TEXT_LENGTH - 1)}…`;
 }
 
 export function buildRestrictionMessages(
@@ -31,19 +30,19 @@ export function buildRestrictionMessages(
   return restrictions.map(({ id, road, type, description }) => ({
     topic: buildMessageTopic(getRoadTopic(road), id),
     title: t('notifications.restrictionTitle', { type: t(`restrictionType.${type}`), road }),
-    body: truncateText(description),
+    body: limitText(description),
   }));
 }
 
 export function buildNewsMessages(news: NewsItem[], t: Translator): PushMessage[] {
   if (news.length > MAX_SINGLE_MESSAGE_COUNT) {
     const title = t('notifications.newsSummary', { count: news.length });
-    const body = truncateText(news.map((item) => item.title).join('\n'));
+    const body = limitText(news.map((item) => item.title).join('\n'));
     return [{ topic: NEWS_TOPIC, title, body }];
   }
   return news.map(({ id, title, body }) => ({
     topic: buildMessageTopic(NEWS_TOPIC, id),
-    title: truncateText(title),
-    body: truncateText(body),
+    title: limitText(title),
+    body: limitText(body),
   }));
 }

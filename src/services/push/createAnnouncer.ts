@@ -11,7 +11,7 @@ import { findNewNewsItems, findNewRestrictions } from '@/lib/notifications/findN
 import { loadTranslator, type Translator } from '../storedTranslator';
 import type { DeviceService, KeyValueStorage, PushMessage } from '../types';
 import { buildNewsMessages, buildRestrictionMessages } from './buildMessages';
-import { createSerialQueue } from './createSerialQueue';
+import { createSerialQueue } from '@/lib/createSerialQueue';
 
 const STATE_KEY = 'notifications.announcements';
 

@@ -8,7 +8,7 @@ import type {
 } from '../types';
 import type { TaskScheduler } from './backgroundTask';
 import { createAnnouncer } from './createAnnouncer';
-import { createSerialQueue } from './createSerialQueue';
+import { createSerialQueue } from '@/lib/createSerialQueue';
 
 interface FeedPushDependencies {
   feedClient: FeedClient;

@@ -5,7 +5,7 @@ import type { RouteOrigin } from '@/lib/ahead/routeOrigin';
 /** A list within this offset of its top counts as not scrolled. */
 const TOP_OFFSET = 4;
 
-interface ListHold {
+interface FrozenOrigin {
   /** The origin that decides which rows are listed. */
   listOrigin: RouteOrigin;
   scrollHandlers: Pick<
@@ -18,15 +18,15 @@ interface ListHold {
  * Holds the rows still while the list is touched or scrolled, so that a passed row does not shift the
  * others under the user's finger. Back at the top, the list follows the car again.
  */
-export function useListHold(origin: RouteOrigin): ListHold {
+export function useFrozenOrigin(origin: RouteOrigin): FrozenOrigin {
   const [isTouched, setIsTouched] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
   const [listOrigin, setListOrigin] = useState(origin);
-  const isHeld = isTouched || isScrolled;
-  if (!isHeld && listOrigin !== origin) setListOrigin(origin);
+  const isFrozen = isTouched || isScrolled;
+  if (!isFrozen && listOrigin !== origin) setListOrigin(origin);
 
   return {
-    listOrigin: isHeld ? listOrigin : origin,
+    listOrigin: isFrozen ? listOrigin : origin,
     scrollHandlers: {
       onTouchStart: () => setIsTouched(true),
       onTouchEnd: () => setIsTouched(false),
