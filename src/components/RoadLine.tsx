@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/theme/layout';
+import { MAX_BAR_FONT_SCALE } from '@/theme/tokens';
 import { RoadShield } from './ui/RoadShield';
 import { Typography, type TypographyProps } from './ui/Typography';
 
@@ -17,10 +18,17 @@ export function RoadLine({
   color = 'textSecondary',
   weight,
 }: RoadLineProps): ReactNode {
+  const isLarge = variant !== 'label';
   return (
     <View style={[layout.row, layout.shrink]}>
-      <RoadShield road={road} isLarge={variant !== 'label'} />
-      <Typography variant={variant} color={color} weight={weight} style={layout.shrink}>
+      <RoadShield road={road} isLarge={isLarge} />
+      <Typography
+        variant={variant}
+        color={color}
+        weight={weight}
+        maxFontSizeMultiplier={isLarge ? MAX_BAR_FONT_SCALE : undefined}
+        style={layout.shrink}
+      >
         {text}
       </Typography>
     </View>

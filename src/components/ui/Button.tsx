@@ -25,8 +25,9 @@ interface ButtonProps {
   icon?: IconName;
   /** A second line, which also makes the button large. */
   detail?: string;
+  /** Smaller text and padding, for two buttons in one row. */
+  isCompact?: boolean;
   isBusy?: boolean;
-  isDisabled?: boolean;
   maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -38,23 +39,24 @@ export function Button(props: ButtonProps): ReactNode {
     variant = 'primary',
     icon,
     detail,
+    isCompact,
     isBusy,
-    isDisabled,
     maxFontScale,
     style,
   } = props;
   const colors = useColors();
   const { background, foreground } = BUTTON_COLORS[variant];
+  const regularVariant = isCompact ? 'label' : 'body';
   const isLarge = detail !== undefined;
   const textProps = { color: foreground, maxFontSizeMultiplier: maxFontScale };
   return (
     <Touchable
       onPress={onPress}
-      disabled={isDisabled}
       aria-busy={isBusy}
       style={[
         styles.button,
         isLarge && styles.large,
+        isCompact && styles.compact,
         background && { backgroundColor: colors[background] },
         style,
       ]}
@@ -64,7 +66,7 @@ export function Button(props: ButtonProps): ReactNode {
       <View style={layout.shrink}>
         <Typography
           {...textProps}
-          variant={isLarge ? 'heading' : 'body'}
+          variant={isLarge ? 'heading' : regularVariant}
           weight="medium"
           style={!isLarge && layout.centeredText}
         >
@@ -91,5 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  compact: { flexGrow: 1, flexShrink: 1, gap: 6, paddingHorizontal: 6 },
   large: { minHeight: sizes.callButton, gap: spacing.md, borderRadius: radii.card },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Tone } from '@/theme/colors';
 import { layout } from '@/theme/layout';
 import { CARD_PADDING, spacing } from '@/theme/tokens';
@@ -22,9 +23,10 @@ export interface ListItemProps extends Pick<TouchableProps, 'role' | 'aria-check
 
 export function ListItem(props: ListItemProps): ReactNode {
   const { title, subtitle, icon, tone, leading, trailing, onPress, ...accessibilityProps } = props;
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={layout.fill}>
         <Typography weight="medium">{title}</Typography>
         {subtitle ? (

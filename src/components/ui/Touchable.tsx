@@ -30,7 +30,6 @@ export function Touchable({
         style,
         pressed && styles.dimmed,
         pressed && !isMotionReduced && styles.scaled,
-        pressableProps.disabled && styles.disabled,
       ]}
     />
   );
@@ -40,5 +39,4 @@ const styles = StyleSheet.create({
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   dimmed: { opacity: 0.75 },
   scaled: { transform: [{ scale: 0.985 }] },
-  disabled: { opacity: 0.45 },
 });

@@ -27,7 +27,7 @@ export function HelpActions({ report }: { report: HelpReport }): ReactNode {
     icon: 'call',
     maxFontScale: MAX_BAR_FONT_SCALE,
   } as const;
-  const minorProps = { maxFontScale: MAX_BAR_FONT_SCALE, style: styles.wideButton };
+  const minorProps = { maxFontScale: MAX_BAR_FONT_SCALE, isCompact: true };
   return (
     <ScreenFooter>
       {isEmergencyFirst ? (
@@ -54,7 +54,6 @@ export function HelpActions({ report }: { report: HelpReport }): ReactNode {
             label={t(isLocating ? 'position.locating' : 'help.sms.send')}
             isBusy={isLocating}
             onPress={sendSms}
-            style={styles.narrowButton}
           />
           {isEmergencyFirst ? (
             <Button
@@ -81,6 +80,4 @@ export function HelpActions({ report }: { report: HelpReport }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
-  narrowButton: { flex: 3, paddingHorizontal: 6 },
-  wideButton: { flex: 4, paddingHorizontal: 6 },
 });

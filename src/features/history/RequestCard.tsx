@@ -8,12 +8,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/context/LanguageProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getKmLabel } from '@/i18n/labels';
 import { formatPhoneNumber } from '@/lib/contacts/formatPhoneNumber';
 import { joinParts } from '@/lib/format/text';
 import { formatCoordinates, hasCoordinates } from '@/lib/geo/coordinates';
 import type { AssistanceRequest } from '@/lib/records/types';
 import { layout } from '@/theme/layout';
+
+/** The largest scale at which an international number fits on one line of a small phone. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface RequestCardProps {
   request: AssistanceRequest;
@@ -23,6 +27,7 @@ interface RequestCardProps {
 export function RequestCard({ request, onDelete }: RequestCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { channel, road, destination, km, tunnelName, accuracyM, status } = request;
   const time = formatter.formatDateTime(request.createdAt);
   const roadText = joinParts([
@@ -40,9 +45,11 @@ export function RequestCard({ request, onDelete }: RequestCardProps): ReactNode 
   return (
     <Card>
       <View style={layout.wideRow}>
-        <IconTile icon={channel === 'sms' ? 'chatbubble-outline' : 'call-outline'} />
+        {!isLargeText && (
+          <IconTile icon={channel === 'sms' ? 'chatbubble-outline' : 'call-outline'} />
+        )}
         <View style={layout.fill}>
-          <Typography weight="medium">
+          <Typography weight="medium" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {t(`history.channel.${channel}`, { number: formatPhoneNumber(request.recipient) })}
           </Typography>
           <Typography variant="label" color="textSecondary">

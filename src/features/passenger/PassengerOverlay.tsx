@@ -55,8 +55,18 @@ export function PassengerOverlay({ onConfirm, onCallForHelp }: PassengerOverlayP
           {t('passenger.message')}
         </Typography>
       </ScrollView>
-      <Button label={t('passenger.confirm')} onPress={onConfirm} />
-      <Button variant="inverse" icon="call" label={t('help.title')} onPress={onCallForHelp} />
+      <Button
+        label={t('passenger.confirm')}
+        maxFontScale={MAX_BAR_FONT_SCALE}
+        onPress={onConfirm}
+      />
+      <Button
+        variant="inverse"
+        icon="call"
+        label={t('help.title')}
+        maxFontScale={MAX_BAR_FONT_SCALE}
+        onPress={onCallForHelp}
+      />
     </View>
   );
 }
