@@ -2,6 +2,7 @@ import { writeGeneratedFile, writeGeneratedModule } from './generatedFiles';
 import { buildMapData } from './map/buildMapData';
 import { buildMapDocument } from './map/buildMapDocument';
 import { readCountries, simplifyBorder } from './map/countries';
+import { buildRoadIndex } from './roads/buildRoadIndex';
 import { buildRoadNetwork } from './roads/buildRoadNetwork';
 import { checkRoadTables } from './roads/checkRoadTables';
 import { readRoadTables } from './roads/roadTables';
@@ -10,6 +11,11 @@ const tables = readRoadTables();
 checkRoadTables(tables);
 const roadNetwork = buildRoadNetwork(tables);
 
+writeGeneratedModule(
+  'roadIndex',
+  { name: 'RoadIndex', module: '@/lib/road/types' },
+  buildRoadIndex(roadNetwork),
+);
 writeGeneratedModule(
   'roadNetwork',
   { name: 'RoadNetwork', module: '@/lib/road/types' },

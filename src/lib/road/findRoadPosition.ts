@@ -1,5 +1,7 @@
 import KDBush from 'kdbush';
+import { roadIndex } from '@/generated/roadIndex';
 import { roadNetwork } from '@/generated/roadNetwork';
+import { createLazyValue } from '@/lib/createLazyValue';
 import {
   getAngleBetween,
   getBoundingBox,
@@ -15,8 +17,6 @@ const MAX_ROAD_DISTANCE_M = 300;
 /** RoadKm points are 100 m apart, so the nearest one can belong to a road that runs alongside. */
 const ROAD_CHANGE_MARGIN_M = 75;
 const MAX_HEADING_DEVIATION_DEGREES = 50;
-/** Small leaves shorten the linear part of each query, which dominates without a JIT compiler. */
-const INDEX_NODE_SIZE = 16;
 
 interface SpatialIndex {
   tree: KDBush;
@@ -29,23 +29,17 @@ interface NearestPoint {
   distanceM: number;
 }
 
-let spatialIndex: SpatialIndex | undefined;
-
-function buildSpatialIndex(): SpatialIndex {
-  const { latitudes, longitudes } = roadNetwork;
-  const tree = new KDBush(latitudes.length, INDEX_NODE_SIZE, Int32Array);
-  latitudes.forEach((latitude, pointIndex) => tree.add(longitudes[pointIndex]!, latitude));
-
-  const sectionByPoint = new Array<RoadSection>(latitudes.length);
+const getSpatialIndex = createLazyValue((): SpatialIndex => {
+  const sectionByPoint = new Array<RoadSection>(roadNetwork.latitudes.length);
   for (const section of ROAD_SECTIONS) {
     const { firstPointIndex, pointCount } = section;
     sectionByPoint.fill(section, firstPointIndex, firstPointIndex + pointCount);
   }
-  return { tree: tree.finish(), sectionByPoint };
-}
+  return { tree: KDBush.from(new Int32Array(roadIndex).buffer), sectionByPoint };
+});
 
 function findNearestPointPerRoad(coordinates: Coordinates, radiusM: number): NearestPoint[] {
-  spatialIndex ??= buildSpatialIndex();
+  const spatialIndex = getSpatialIndex();
   const [minLon, minLat, maxLon, maxLat] = getBoundingBox(coordinates, radiusM);
   const pointIndexes = spatialIndex.tree.range(
     minLon * COORDINATE_SCALE,

@@ -78,3 +78,6 @@ export type ChargedRanges = {
   kmTo: number;
   chargeType: 'vignette' | 'e_toll';
 }[];
+
+/** The buffer of a KDBush tree over the RoadKm points, as little-endian 32-bit words. */
+export type RoadIndex = number[];
