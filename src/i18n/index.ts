@@ -8,28 +8,13 @@ import '@formatjs/intl-pluralrules/locale-data/pl.js';
 import '@formatjs/intl-pluralrules/locale-data/sk.js';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import type { Language } from './languages';
-import cs from './locales/cs.json';
-import de from './locales/de.json';
-import en from './locales/en.json';
-import hu from './locales/hu.json';
-import pl from './locales/pl.json';
-import sk from './locales/sk.json';
+import { getMessages, type Messages } from './messages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Messages };
   }
 }
-
-/** Functions, so that a language's file is evaluated only when it is used. */
-const TRANSLATION_LOADERS: Record<Language, () => object> = {
-  cs: () => cs,
-  de: () => de,
-  en: () => en,
-  hu: () => hu,
-  pl: () => pl,
-  sk: () => sk,
-};
 
 const instances = new Map<Language, i18n>();
 
@@ -43,8 +28,8 @@ export function getI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     resources: {
-      en: { translation: en },
-      [language]: { translation: TRANSLATION_LOADERS[language]() },
+      en: { translation: getMessages('en') },
+      [language]: { translation: getMessages(language) },
     },
     interpolation: { escapeValue: false },
     initAsync: false,

@@ -1,10 +1,10 @@
-import * as Linking from 'expo-linking';
+import { openURL } from 'expo-linking';
 import { normalizePhoneNumber } from '@/lib/contacts/phoneNumber';
 import type { Dialer } from './types';
 
 export const dialer: Dialer = {
   async dial(phoneNumber) {
     // canOpenURL is not consulted: it reports false for tel: without a manifest query.
-    await Linking.openURL(`tel:${normalizePhoneNumber(phoneNumber)}`);
+    await openURL(`tel:${normalizePhoneNumber(phoneNumber)}`);
   },
 };

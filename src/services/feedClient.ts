@@ -1,17 +1,21 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
+import { createLazyValue } from '@/lib/createLazyValue';
 import type { FeedClient } from './types';
 
 export const FEED_TIMEOUT_MS = 10_000;
 export const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 export function createFeedClient(baseUrl: string): FeedClient {
-  const httpClient = axios.create({
-    baseURL: baseUrl,
-    // The native cookie store and HTTP cache are both on by default.
-    withCredentials: false,
-    headers: { Accept: 'application/json', 'Cache-Control': 'no-cache' },
-    responseType: 'text',
-  });
+  // Created at the first request, which keeps axios out of start-up.
+  const getHttpClient = createLazyValue(() =>
+    createAxios({
+      baseURL: baseUrl,
+      // The native cookie store and HTTP cache are both on by default.
+      withCredentials: false,
+      headers: { Accept: 'application/json', 'Cache-Control': 'no-cache' },
+      responseType: 'text',
+    }),
+  );
 
   return {
     async fetchBody(endpoint, signal) {
@@ -23,7 +27,7 @@ export function createFeedClient(baseUrl: string): FeedClient {
       signal?.addEventListener('abort', abortRequest);
 
       try {
-        const response = await httpClient.get<string>(endpoint, { signal: controller.signal });
+        const response = await getHttpClient().get<string>(endpoint, { signal: controller.signal });
         // The XMLHttpRequest adapter, which phones use, ignores `maxContentLength`.
         const byteCount = new TextEncoder().encode(response.data).length;
         if (byteCount > MAX_BODY_BYTES) {

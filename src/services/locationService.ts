@@ -1,4 +1,13 @@
-import * as Location from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+  type LocationObject,
+  type LocationOptions,
+} from 'expo-location';
 import { Platform } from 'react-native';
 import type { Fix, LocationAccess } from '@/lib/position/fix';
 import type { LocationService } from './types';
@@ -7,9 +16,9 @@ const KMH_PER_METRE_PER_SECOND = 3.6;
 /** Android answers a single request with a cached fix that is at most this old. */
 const MAX_CACHED_FIX_AGE_MS = 1000;
 
-function getLocationOptions(timeInterval: number): Location.LocationOptions {
+function getLocationOptions(timeInterval: number): LocationOptions {
   return {
-    accuracy: Location.Accuracy.High,
+    accuracy: Accuracy.High,
     timeInterval,
     // With the default of 50 m, a stopped car gets no new fix.
     distanceInterval: 0,
@@ -24,7 +33,7 @@ function normalizeMeasurement(value: number | null): number | null {
 }
 
 /** Returns null for a negative accuracy, with which iOS marks invalid coordinates. */
-function convertToFix({ coords, timestamp }: Location.LocationObject): Fix | null {
+function convertToFix({ coords, timestamp }: LocationObject): Fix | null {
   if (coords.accuracy !== null && coords.accuracy < 0) return null;
   const speed = normalizeMeasurement(coords.speed);
   return {
@@ -38,8 +47,8 @@ function convertToFix({ coords, timestamp }: Location.LocationObject): Fix | nul
 }
 
 async function getAccess(): Promise<LocationAccess> {
-  if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
-  const { status, android, ios } = await Location.getForegroundPermissionsAsync();
+  if (!(await hasServicesEnabledAsync())) return 'disabled';
+  const { status, android, ios } = await getForegroundPermissionsAsync();
   if (status === 'undetermined') return 'undetermined';
   if (status === 'denied') return 'denied';
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
@@ -49,13 +58,13 @@ export const locationService: LocationService = {
   getAccess,
 
   async requestAccess() {
-    await Location.requestForegroundPermissionsAsync();
+    await requestForegroundPermissionsAsync();
     return getAccess();
   },
 
   watchFixes(intervalMs, onFix) {
     let isSubscribed = true;
-    const pendingWatch = Location.watchPositionAsync(getLocationOptions(intervalMs), (location) => {
+    const pendingWatch = watchPositionAsync(getLocationOptions(intervalMs), (location) => {
       const fix = convertToFix(location);
       if (fix && isSubscribed) onFix(fix);
     }).catch(() => null);
@@ -67,9 +76,7 @@ export const locationService: LocationService = {
   },
 
   async getCurrentFix() {
-    const location = await Location.getCurrentPositionAsync(
-      getLocationOptions(MAX_CACHED_FIX_AGE_MS),
-    );
+    const location = await getCurrentPositionAsync(getLocationOptions(MAX_CACHED_FIX_AGE_MS));
     const fix = convertToFix(location);
     if (!fix) throw new Error(`Invalid fix: accuracy is ${location.coords.accuracy}.`);
     return fix;

@@ -1,5 +1,5 @@
-import * as BackgroundTask from 'expo-background-task';
-import * as TaskManager from 'expo-task-manager';
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
 
 /** The system stores this name, so a rename drops the registration of installed apps. */
 const TASK_NAME = 'feed-check';
@@ -14,24 +14,24 @@ export interface TaskScheduler {
 
 /** Call at module scope of the entry file: a headless run mounts no component. */
 export function defineFeedCheckTask(checkFeed: () => Promise<void>): void {
-  TaskManager.defineTask(TASK_NAME, () =>
+  defineTask(TASK_NAME, () =>
     checkFeed().then(
-      () => BackgroundTask.BackgroundTaskResult.Success,
-      () => BackgroundTask.BackgroundTaskResult.Failed,
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
     ),
   );
 }
 
 export const taskScheduler: TaskScheduler = {
   async register() {
-    await BackgroundTask.registerTaskAsync(TASK_NAME, {
+    await registerTaskAsync(TASK_NAME, {
       minimumInterval: MINIMUM_INTERVAL_MINUTES,
     });
     // With the status Restricted, registerTaskAsync resolves without registering.
-    if (!(await TaskManager.isTaskRegisteredAsync(TASK_NAME))) {
+    if (!(await isTaskRegisteredAsync(TASK_NAME))) {
       throw new Error(`The system did not register the background task "${TASK_NAME}".`);
     }
   },
 
-  unregister: () => BackgroundTask.unregisterTaskAsync(TASK_NAME),
+  unregister: () => unregisterTaskAsync(TASK_NAME),
 };
