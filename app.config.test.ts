@@ -132,6 +132,10 @@ describe('resolved native configuration', () => {
     expect(getInfoPlist().NSAppTransportSecurity).toMatchObject({ NSAllowsArbitraryLoads: false });
   });
 
+  it('embeds both weights of Inter on iOS', () => {
+    expect(getInfoPlist().UIAppFonts).toEqual(['Inter_400Regular.ttf', 'Inter_500Medium.ttf']);
+  });
+
   it('asks for location on iOS only while the app is in use', () => {
     const locationKeys = Object.keys(getInfoPlist()).filter((key) => key.startsWith('NSLocation'));
 

@@ -57,6 +57,15 @@ const PLUGINS: ExpoConfig['plugins'] = [
   './plugins/withoutPushEntitlement',
   ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
   'expo-background-task',
+  [
+    'expo-font',
+    {
+      fonts: [
+        './node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
+        './node_modules/@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
+      ],
+    },
+  ],
   ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
   [
     'expo-location',
