@@ -6,13 +6,18 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
 import { parseKm } from '@/lib/help/manualLocation';
+import { ROADS } from '@/lib/road/network';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 import type { FakePush } from '../fakes/fakePush';
-import { DEV_OPTIONS, devSettings, type DevOptionName } from '../simulation/devSettings';
+import { DEV_OPTIONS, devSettings } from '../simulation/devSettings';
 import { TEST_MESSAGES } from '../simulation/testMessages';
 
-const OPTION_LABELS: Record<DevOptionName, string> = {
+const OPTION_VALUES = { ...DEV_OPTIONS, road: ROADS };
+
+type OptionName = keyof typeof OPTION_VALUES;
+
+const OPTION_LABELS: Record<OptionName, string> = {
   position: 'Position',
   road: 'Road',
   direction: 'Direction (A is increasing km)',
@@ -39,11 +44,11 @@ function ControlGroup({ label, children }: PropsWithChildren<{ label: string }>)
   );
 }
 
-function OptionGroup({ name }: { name: DevOptionName }): ReactNode {
+function OptionGroup({ name }: { name: OptionName }): ReactNode {
   const selectedValue = useStore(devSettings, (settings) => settings[name]);
   return (
     <ControlGroup label={OPTION_LABELS[name]}>
-      {DEV_OPTIONS[name].map((value) => (
+      {OPTION_VALUES[name].map((value) => (
         <Chip
           key={value}
           label={value}
@@ -69,7 +74,7 @@ function KmField(): ReactNode {
 }
 
 export function ControlPanel({ push }: { push: FakePush }): ReactNode {
-  const [position, road, ...otherNames] = Object.keys(OPTION_LABELS) as DevOptionName[];
+  const [position, road, ...otherNames] = Object.keys(OPTION_LABELS) as OptionName[];
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <Typography role="heading" variant="title">

@@ -18,14 +18,14 @@ function PreviewLayout({ preview }: { preview: Preview }): ReactNode {
   const { services, isPanelHidden } = preview;
   const styles = useStyles();
   const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
-  const panel = <ControlPanel push={services.push} />;
+  const panel = !isPanelHidden && <ControlPanel push={services.push} />;
   return (
     <View style={[layout.fill, isWide && styles.page]}>
       <View style={isWide ? styles.phone : layout.fill}>
         <DevApp services={services} />
         <SystemPopup {...preview} />
       </View>
-      {!isPanelHidden &&
+      {panel &&
         (isWide ? <View style={styles.panel}>{panel}</View> : <PanelDrawer>{panel}</PanelDrawer>)}
     </View>
   );

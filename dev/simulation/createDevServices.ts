@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { createLazyValue } from '@/lib/createLazyValue';
 import { deviceService } from '@/services/deviceService';
 import { createFeedClient } from '@/services/feedClient';
 import { locationService } from '@/services/locationService';
@@ -27,9 +28,10 @@ function getFeedBaseUrl(): string {
 }
 
 function createSwitchableLocation(): LocationService {
-  const simulatedLocation = createSimulatedLocation();
+  // As on a phone, the road reference is evaluated only once location has started.
+  const getSimulatedLocation = createLazyValue(() => createSimulatedLocation());
   const getLocation = (): LocationService =>
-    devSettings.getState().position === 'real-gps' ? locationService : simulatedLocation;
+    devSettings.getState().position === 'real-gps' ? locationService : getSimulatedLocation();
   return {
     getAccess: () => getLocation().getAccess(),
     requestAccess: () => getLocation().requestAccess(),

@@ -1,12 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { ROADS } from '@/lib/road/network';
 import { DIRECTIONS } from '@/lib/road/types';
 import { FEED_SCENARIOS } from '../feed/scenarios';
 
 /** The values of each control. The first one is the default. */
 export const DEV_OPTIONS = {
   position: ['motorway', 'off-motorway', 'tunnel', 'abroad', 'no-fix', 'real-gps'],
-  road: ROADS,
   direction: [...DIRECTIONS, 'unknown'],
   speedKmh: ['0', '5', '50', '130'],
   accuracyM: ['8', '60', '150', '500'],
@@ -22,18 +20,23 @@ export const DEV_OPTIONS = {
   rendering: ['working', 'crash'],
 } as const;
 
-export type DevOptionName = keyof typeof DEV_OPTIONS;
+type DevOptionName = keyof typeof DEV_OPTIONS;
 
 export type DevSettings = { [Name in DevOptionName]: (typeof DEV_OPTIONS)[Name][number] } & {
+  road: string;
   /** The km on `road`. Where the road has no markers, the distance from its start. */
   km: string;
 };
 
 const defaultOptions = Object.fromEntries(
   Object.entries(DEV_OPTIONS).map(([name, values]) => [name, values[0]]),
-) as Omit<DevSettings, 'km'>;
+) as Omit<DevSettings, 'road' | 'km'>;
 
-export const devSettings = createStore<DevSettings>(() => ({ ...defaultOptions, km: '41.2' }));
+export const devSettings = createStore<DevSettings>(() => ({
+  ...defaultOptions,
+  road: 'D1',
+  km: '41.2',
+}));
 
 /** Calls `listener` now and after each change of the settings. */
 export function observeDevSettings(listener: (settings: DevSettings) => void): void {
