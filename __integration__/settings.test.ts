@@ -90,6 +90,16 @@ describe('the language', () => {
     expect(getControl('Privolať pomoc')).toBeOnTheScreen();
   });
 
+  test('follows a change of the device language between two launches', async () => {
+    await launchApp();
+
+    phone.device.languageCodes = ['sk'];
+    await restartApp();
+
+    expect(getControl('Privolať pomoc')).toBeOnTheScreen();
+    expect(phone.storage.values.get('cache/device-languages')).toBe('sk');
+  });
+
   test('can be chosen, applies at once and lasts across a restart', async () => {
     await launchApp();
     await openTab('Settings');

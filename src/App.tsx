@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { AppProvider } from '@/context/AppContext';
-import { LanguageProvider } from '@/context/LanguageProvider';
 import { RootView } from '@/navigation/RootView';
 import type { Services } from '@/services/types';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -13,9 +12,7 @@ export function App({ services }: { services: Services }): ReactNode {
       <ThemeProvider>
         <CrashBoundary services={services}>
           <AppProvider services={services}>
-            <LanguageProvider>
-              <RootView />
-            </LanguageProvider>
+            <RootView />
           </AppProvider>
         </CrashBoundary>
       </ThemeProvider>

@@ -28,14 +28,15 @@ export function AppProvider({
 }: PropsWithChildren<{ services: Services }>): ReactNode {
   const [value] = useState(() => ({ services, stores: createAppStores(services) }));
   const [isReady, setIsReady] = useState(false);
-  const { system, records } = value.stores;
+  const { system, records, languageCache } = value.stores;
   const isMotionReduced = useStore(system, (state) => state.isMotionReduced);
 
   useEffect(() => system.start(), [system]);
   useEffect(() => {
-    void waitAtMost(records.sync(), RECORD_LOAD_TIMEOUT_MS).then(() => setIsReady(true));
+    const storageReads = Promise.all([records.sync(), languageCache.restore()]);
+    void waitAtMost(storageReads, RECORD_LOAD_TIMEOUT_MS).then(() => setIsReady(true));
     return system.onResume(() => void records.sync());
-  }, [records, system]);
+  }, [records, languageCache, system]);
 
   return (
     <AppContext value={value}>

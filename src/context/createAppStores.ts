@@ -1,3 +1,4 @@
+import { createLanguageCache, type LanguageCache } from '@/services/languageCache';
 import type { Services } from '@/services/types';
 import { createFeedStore, type FeedStore } from './stores/feedStore';
 import { createHelpDraftStore, type HelpDraftStore } from './stores/helpDraftStore';
@@ -15,6 +16,7 @@ export interface AppStores {
   feed: FeedStore;
   notifications: NotificationStore;
   helpDraft: HelpDraftStore;
+  languageCache: LanguageCache;
   /** Deletes everything that the app has stored or registered, and reports a failure in a toast. */
   resetApp(): Promise<void>;
 }
@@ -50,6 +52,7 @@ export function createAppStores(services: Services): AppStores {
     position: createPositionStore(services.location, system),
     notifications: createNotificationStore(services, records, system),
     helpDraft: createHelpDraftStore(),
+    languageCache: createLanguageCache(services),
     resetApp,
   };
 }

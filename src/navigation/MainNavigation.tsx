@@ -19,18 +19,19 @@ import { useNotificationLinks } from './useNotificationLinks';
 /** One element for all renders, so that opening a sheet does not render the screens again. */
 const STACK = <StackNavigator />;
 
-/** The app after the safety notice. Location and the feed run only while it is mounted. */
-export function MainNavigation(): ReactNode {
-  const { position, feed, overlay } = useStores();
+const HELP_STATE = { routes: [{ name: 'Tabs' }, { name: 'Help' }] };
+
+/** The navigators and the overlays above them. The feed syncs only while they are mounted. */
+export function MainNavigation({ opensOnHelp }: { opensOnHelp: boolean }): ReactNode {
+  const { feed, overlay } = useStores();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const theme = useNavigationTheme();
   const sheet = useStore(overlay, (state) => state.sheet);
   const { needsConfirmation, confirmPassenger } = usePassengerCheck();
   const [isReady, setIsReady] = useState(false);
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const [isHelpOpen, setIsHelpOpen] = useState(opensOnHelp);
   const isBlocked = needsConfirmation && !isHelpOpen;
 
-  useEffect(() => position.start(), [position]);
   useEffect(() => feed.start(), [feed]);
   useNotificationLinks(navigation, isReady);
 
@@ -47,6 +48,7 @@ export function MainNavigation(): ReactNode {
         <NavigationContainer
           ref={navigation}
           theme={theme}
+          initialState={opensOnHelp ? HELP_STATE : undefined}
           onReady={() => setIsReady(true)}
           onStateChange={handleStateChange}
         >

@@ -15,7 +15,7 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const refreshControl = useFeedRefresh();
-  // The first frame holds only the card with the help button.
+  // When the app opens on Call for help, that screen is drawn before the rest of Home.
   const isContentShown = useDeferredValue(true, false);
   return (
     <View style={[layout.fill, { paddingTop: insets.top + spacing.xs }]}>

@@ -11,7 +11,6 @@ interface SystemState {
   isOnline: boolean;
   isForeground: boolean;
   isMotionReduced: boolean;
-  languageCodes: string[];
 }
 
 export interface SystemStore extends StoreApi<SystemState> {
@@ -21,13 +20,12 @@ export interface SystemStore extends StoreApi<SystemState> {
   onResume(listener: () => void): Unsubscribe;
 }
 
-export function createSystemStore({ connectivity, device }: Services): SystemStore {
+export function createSystemStore({ connectivity }: Services): SystemStore {
   const store = createStore<SystemState>(() => ({
     now: Date.now(),
     isOnline: true,
     isForeground: AppState.currentState !== 'background',
     isMotionReduced: true,
-    languageCodes: device.getLanguageCodes(),
   }));
   const resumeListeners = new Set<() => void>();
 
@@ -37,11 +35,7 @@ export function createSystemStore({ connectivity, device }: Services): SystemSto
   function handleAppStateChange(appState: string): void {
     if (appState === 'background') store.setState({ isForeground: false });
     if (appState !== 'active') return;
-    store.setState({
-      isForeground: true,
-      now: Date.now(),
-      languageCodes: device.getLanguageCodes(),
-    });
+    store.setState({ isForeground: true, now: Date.now() });
     resumeListeners.forEach((listener) => listener());
   }
 

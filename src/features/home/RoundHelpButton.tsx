@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/context/AppContext';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { layout } from '@/theme/layout';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -13,19 +11,32 @@ import { createThemedStyles } from '@/theme/useTheme';
 /** The circle has a fixed size, which leaves room for only slightly larger text. */
 const MAX_FONT_SCALE = 1.15;
 
-export function RoundHelpButton(): ReactNode {
-  const { t } = useTranslation();
+interface RoundHelpButtonProps {
+  label: string;
+  onPress: () => void;
+  /** For a button that may unmount while it is held, which would lose the tap. */
+  activatesOnPressIn?: boolean;
+}
+
+export function RoundHelpButton({
+  label,
+  onPress,
+  activatesOnPressIn,
+}: RoundHelpButtonProps): ReactNode {
   const styles = useStyles();
-  const navigation = useStackNavigation();
   const { device } = useServices();
 
   function openHelp(): void {
-    navigation.navigate('Help');
+    onPress();
     device.playHaptic();
   }
 
   return (
-    <Touchable onPress={openHelp} style={styles.halo}>
+    <Touchable
+      onPress={openHelp}
+      onPressIn={activatesOnPressIn ? openHelp : undefined}
+      style={styles.halo}
+    >
       <View style={[layout.centered, styles.circle]}>
         <Icon name="call" color="inverseText" size={28} />
         <Typography
@@ -35,7 +46,7 @@ export function RoundHelpButton(): ReactNode {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={layout.centeredText}
         >
-          {t('help.title')}
+          {label}
         </Typography>
       </View>
     </Touchable>
