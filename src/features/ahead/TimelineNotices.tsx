@@ -3,16 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { FeedNotices } from '@/components/feed/FeedNotices';
 import { InlineAlert } from '@/components/ui/InlineAlert';
 import { useStores } from '@/context/AppContext';
+import { useActiveRestrictions } from '@/hooks/useActiveRestrictions';
 import { useFeed } from '@/hooks/useFeed';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { hasUnlocatedItems } from '@/lib/ahead/routeItems';
 import type { RouteOrigin } from '@/lib/ahead/routeOrigin';
 import { FEED_ENDPOINTS } from '@/lib/feed/types';
 import { getSection } from '@/lib/road/network';
 
-/** Says what the timeline lacks: current feed content, or km markers on this section. */
+/** Says what the timeline lacks: current feed content, unlocated restrictions, or km markers. */
 export function TimelineNotices({ origin }: { origin: RouteOrigin }): ReactNode {
   const { t } = useTranslation();
   const stores = useStores();
   const feed = useFeed('restrictions');
+  const navigation = useStackNavigation();
+  const restrictions = useActiveRestrictions();
   const hasNoMarkers = getSection(origin.location.sectionId).kmQuality === 'unknown';
   return (
     <>
@@ -27,6 +32,16 @@ export function TimelineNotices({ origin }: { origin: RouteOrigin }): ReactNode 
           action={{
             label: t('common.retry'),
             onPress: () => void stores.feed.sync(FEED_ENDPOINTS),
+          }}
+        />
+      )}
+      {hasUnlocatedItems(restrictions, origin) && (
+        <InlineAlert
+          icon="warning-outline"
+          title={t('ahead.unlocated')}
+          action={{
+            label: t('traffic.title'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Traffic' }),
           }}
         />
       )}

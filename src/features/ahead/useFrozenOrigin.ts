@@ -15,7 +15,7 @@ interface FrozenOrigin {
 }
 
 /**
- * Holds the rows still while the list is touched or scrolled, so that a passed row does not shift the
+ * Freezes the origin while the list is touched or scrolled, so that a passed row does not shift the
  * others under the user's finger. Back at the top, the list follows the car again.
  */
 export function useFrozenOrigin(origin: RouteOrigin): FrozenOrigin {

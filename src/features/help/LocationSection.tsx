@@ -31,7 +31,7 @@ export function LocationSection({ location }: { location: HelpLocation }): React
       {position && (manual === null || isAbroad) ? (
         <MeasuredLocationCard location={location} position={position} />
       ) : (
-        <ManualLocationCard manual={manual ?? EMPTY_MANUAL_LOCATION} position={position} />
+        <ManualLocationCard manual={manual ?? EMPTY_MANUAL_LOCATION} location={location} />
       )}
       {position && <LocationAlert message={t('help.inaccurateMessage')} />}
       {position?.isInaccurate && access === 'granted' && (

@@ -10,13 +10,13 @@ import { useStores } from '@/context/AppContext';
 import { useFormatter } from '@/context/LanguageProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getRoadName } from '@/i18n/labels';
+import type { HelpLocation } from '@/lib/help/helpLocation';
 import {
   getManualDestinations,
   MAX_MANUAL_KM,
   parseKm,
   type ManualLocation,
 } from '@/lib/help/manualLocation';
-import type { Position } from '@/lib/position/getPosition';
 import { ROADS } from '@/lib/road/network';
 import { useFontStyle } from '@/theme/fonts';
 import { layout } from '@/theme/layout';
@@ -61,10 +61,10 @@ function ChoiceField({ label, value, onPress }: ChoiceFieldProps): ReactNode {
 
 export function ManualLocationCard({
   manual,
-  position,
+  location: { position, helpRoad },
 }: {
   manual: ManualLocation;
-  position: Position | null;
+  location: HelpLocation;
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -74,8 +74,13 @@ export function ManualLocationCard({
   const { overlay, helpDraft } = useStores();
   const getDirectionOptions = useDirectionOptions();
   const destinations = getManualDestinations(manual);
+  // While the field is empty, the report has the measured km.
+  const kmPlaceholder =
+    typeof helpRoad?.km === 'number'
+      ? formatter.formatKmValue(helpRoad.km)
+      : t('help.manual.kmPlaceholder');
 
-  const update = (changes: Partial<ManualLocation>): void =>
+  const updateManualLocation = (changes: Partial<ManualLocation>): void =>
     helpDraft.setState({ manualLocation: { ...manual, ...changes } });
 
   function showRoadOptions(): void {
@@ -83,7 +88,8 @@ export function ManualLocationCard({
       label: getRoadName(road),
       leading: <RoadShield road={road} isLarge />,
       isSelected: road === manual.road,
-      onSelect: () => update({ road, direction: road === manual.road ? manual.direction : null }),
+      onSelect: () =>
+        updateManualLocation({ road, direction: road === manual.road ? manual.direction : null }),
     }));
     overlay.showSheet({ title: t('help.manual.roadQuestion'), options });
   }
@@ -140,11 +146,11 @@ export function ManualLocationCard({
             aria-label={t('help.manual.kmLabel')}
             inputMode="decimal"
             returnKeyType="done"
-            placeholder={t('help.manual.kmPlaceholder')}
+            placeholder={kmPlaceholder}
             placeholderTextColor={colors.inverseTextSecondary}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             value={manual.kmText}
-            onChangeText={(kmText) => update({ kmText })}
+            onChangeText={(kmText) => updateManualLocation({ kmText })}
             style={[styles.kmInput, fontStyle]}
           />
         </View>

@@ -1,4 +1,5 @@
 import { LANGUAGES, type Language } from '@/i18n/languages';
+import { getHelpLocation } from '@/lib/help/helpLocation';
 import { MINUTE_MS } from '@/lib/time';
 import { createPosition, createReport, createVehicle } from '../../../test-support/helpReports';
 import { getKmLocation, getLocationInSection } from '../../../test-support/roadFixtures';
@@ -41,6 +42,21 @@ it('names no exit for a fix that the car has since left', () => {
   });
 
   expect(buildScript(createReport({ position }), 'en').join(' ')).not.toContain('exit');
+});
+
+it.each([0, 120])('gives the age of a stale fix taken at %d km/h', (speedKmh) => {
+  const position = createPosition({ speedKmh, ageMs: 9 * MINUTE_MS });
+
+  expect(buildScript(createReport({ position }), 'en')).toContain(
+    'This position was measured 9 min ago.',
+  );
+});
+
+it('gives no age for a km entered by hand', () => {
+  const position = createPosition({ ageMs: 9 * MINUTE_MS });
+  const location = getHelpLocation(position, { road: 'D1', direction: 'A', kmText: '50' });
+
+  expect(buildScript({ ...createReport(), location }, 'en').join(' ')).not.toContain('measured');
 });
 
 it('says that the position is unknown without one', () => {

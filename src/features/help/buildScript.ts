@@ -6,6 +6,7 @@ import { formatCoordinates } from '@/lib/geo/coordinates';
 import type { HelpReport } from '@/lib/help/buildSmsText';
 import { getHelpDestination, type HelpLocation } from '@/lib/help/helpLocation';
 import { findNearestExit } from '@/lib/road/exits';
+import { MINUTE_MS } from '@/lib/time';
 
 function getLocationLines(
   { helpRoad, position }: HelpLocation,
@@ -35,6 +36,15 @@ function getLocationLines(
   return [...roadLines, exit && t('script.nearExit', { name: exit.name }), gpsLine];
 }
 
+/** The age of a stale fix, unless the script gives a tunnel or a km entered by hand. */
+function getAgeLine({ helpRoad, position }: HelpLocation, language: Language): string | null {
+  if (!position?.isStale || helpRoad?.tunnelName) return null;
+  const km = helpRoad?.km ?? null;
+  if (km !== null && km !== position.roadPosition?.km) return null;
+  const age = createFormatter(language, 'metric').formatAge(Math.max(position.ageMs, MINUTE_MS));
+  return getTranslator(language)('script.age', { age });
+}
+
 /**
  * The sentences for the dispatcher, in the order asked: road, direction, km, incident, vehicle.
  * The same report gives the same number of lines in every language.
@@ -46,6 +56,7 @@ export function buildScript(
   const t = getTranslator(language);
   return [
     ...getLocationLines(location, language),
+    getAgeLine(location, language),
     t(`script.incident.${incidentType ?? 'other'}`),
     vehicle?.colour ? t('script.colour', { colour: getColourLabel(t, vehicle.colour) }) : null,
     vehicle && t('script.plate', { plate: vehicle.plate }),

@@ -2,7 +2,13 @@ import { useEffect } from 'react';
 import { useServices, useStores } from '@/context/AppContext';
 import type { AppStores } from '@/context/createAppStores';
 import { getManualAnchor, hasLeftAnchor, type ManualAnchor } from '@/lib/help/manualLocation';
+import type { Fix } from '@/lib/position/fix';
+import type { Position } from '@/lib/position/getPosition';
 import type { Unsubscribe } from '@/services/types';
+
+function getCurrentFix(position: Position | null): Fix | null {
+  return position && !position.isStale && !position.isOutdated ? position.fix : null;
+}
 
 /** Clears a location entered by hand once a fix shows that the car has moved on. */
 function watchManualLocation({ helpDraft, position }: AppStores): Unsubscribe {
@@ -10,10 +16,11 @@ function watchManualLocation({ helpDraft, position }: AppStores): Unsubscribe {
   const stopDraft = helpDraft.subscribe(({ manualLocation }, previousDraft) => {
     if (manualLocation === previousDraft.manualLocation) return;
     anchor =
-      manualLocation && (position.getState().position?.fix ?? getManualAnchor(manualLocation));
+      manualLocation &&
+      (getCurrentFix(position.getState().position) ?? getManualAnchor(manualLocation));
   });
   const stopPosition = position.subscribe((state) => {
-    const fix = state.position?.fix;
+    const fix = getCurrentFix(state.position);
     if (!fix || !helpDraft.getState().manualLocation) return;
     anchor ??= fix;
     if (hasLeftAnchor(anchor, fix)) helpDraft.setState({ manualLocation: null });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useServices, useStores } from '@/context/AppContext';
 import { usePatrolNumbers } from '@/hooks/useContacts';
 import { buildSmsText } from '@/lib/help/buildSmsText';
+import type { HelpRoad } from '@/lib/help/helpLocation';
 import { SmsPreview } from './SmsPreview';
 import { useDirectionOptions } from './useDirectionOptions';
 import { useHelpCall } from './useHelpCall';
@@ -48,13 +49,39 @@ export function useHelpSms(): HelpSms {
     }
   }
 
-  async function refreshAndCompose(): Promise<void> {
+  function showDirectionSheet(helpRoad: HelpRoad): void {
+    const continueSms = (): void => void refreshAndCompose({ requiresDirection: false });
+    const directionOptions = getDirectionOptions(helpRoad).map(({ label, onSelect }) => ({
+      label,
+      onSelect: () => {
+        onSelect();
+        continueSms();
+      },
+    }));
+    overlay.showSheet({
+      title: t('help.directionQuestion'),
+      options: [...directionOptions, { label: t('help.notSure'), onSelect: continueSms }],
+    });
+  }
+
+  async function refreshAndCompose({
+    requiresDirection,
+  }: {
+    requiresDirection: boolean;
+  }): Promise<void> {
     if (helpDraft.getState().smsAttempt) return;
     const locatingAttempt = { phase: 'locating' } as const;
     helpDraft.setState({ smsAttempt: locatingAttempt });
     device.playHaptic();
     await position.refreshPosition();
     if (helpDraft.getState().smsAttempt !== locatingAttempt) return;
+
+    // The check follows the refresh, because a new fix can add a road or drop the direction.
+    const { helpRoad } = requestLog.getCurrentReport().location;
+    if (requiresDirection && helpRoad && !helpRoad.direction) {
+      helpDraft.setState({ smsAttempt: null });
+      return showDirectionSheet(helpRoad);
+    }
 
     const composingAttempt = { phase: 'composing' } as const;
     helpDraft.setState({ smsAttempt: composingAttempt });
@@ -63,26 +90,5 @@ export function useHelpSms(): HelpSms {
       helpDraft.setState({ smsAttempt: null });
   }
 
-  function sendSms(): void {
-    if (helpDraft.getState().smsAttempt) return;
-    const { helpRoad } = requestLog.getCurrentReport().location;
-    if (!helpRoad || helpRoad.direction) return void refreshAndCompose();
-
-    const directionOptions = getDirectionOptions(helpRoad).map(({ label, onSelect }) => ({
-      label,
-      onSelect: () => {
-        onSelect();
-        void refreshAndCompose();
-      },
-    }));
-    overlay.showSheet({
-      title: t('help.directionQuestion'),
-      options: [
-        ...directionOptions,
-        { label: t('help.notSure'), onSelect: () => void refreshAndCompose() },
-      ],
-    });
-  }
-
-  return { sendSms, isLocating };
+  return { sendSms: () => void refreshAndCompose({ requiresDirection: true }), isLocating };
 }

@@ -6,6 +6,7 @@ import { useActiveRestrictions } from '@/hooks/useActiveRestrictions';
 import { useFeed } from '@/hooks/useFeed';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useSyncLabel } from '@/hooks/useSyncLabel';
+import { hasUnlocatedItems } from '@/lib/ahead/routeItems';
 import { joinParts } from '@/lib/format/text';
 import { useItemsAhead } from './useItemsAhead';
 
@@ -15,7 +16,16 @@ export function RestrictionBanner(): ReactNode {
   const feed = useFeed('restrictions');
   const syncLabel = useSyncLabel(feed);
   const activeRestrictions = useActiveRestrictions();
-  const aheadCount = useItemsAhead(activeRestrictions)?.routeItems.length;
+  const ahead = useItemsAhead(activeRestrictions);
+
+  function getAheadLabel(): string | null {
+    if (!ahead) return null;
+    const aheadCount = ahead.routeItems.length;
+    if (aheadCount > 0) return t('home.aheadCount', { number: aheadCount });
+    const isIncomplete =
+      feed.rejectedCount > 0 || hasUnlocatedItems(activeRestrictions, ahead.origin);
+    return isIncomplete ? null : t('home.noneAhead');
+  }
 
   function getContent(): ListItemProps {
     if (feed.syncedAt === null) {
@@ -34,15 +44,12 @@ export function RestrictionBanner(): ReactNode {
           };
     }
     if (activeRestrictions.length > 0) {
-      const aheadLabel =
-        aheadCount !== undefined &&
-        (aheadCount > 0 ? t('home.aheadCount', { number: aheadCount }) : t('home.noneAhead'));
       const title = t('traffic.activeRestrictions', { count: activeRestrictions.length });
       return {
         icon: 'warning-outline',
         tone: 'danger',
         title,
-        subtitle: joinParts([aheadLabel, syncLabel]),
+        subtitle: joinParts([getAheadLabel(), syncLabel]),
       };
     }
     return feed.rejectedCount > 0

@@ -8,7 +8,7 @@ import { layout } from '@/theme/layout';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
-/** The circle has a fixed size, which leaves room for only slightly larger text. */
+/** The circle has a fixed size, which fits only slightly larger text. */
 const MAX_FONT_SCALE = 1.15;
 
 interface RoundHelpButtonProps {

@@ -50,6 +50,14 @@ export function getRouteItems<Item extends RoadFeedItem & { direction: FeedDirec
   return sortInDrivingOrder(routeItems, direction);
 }
 
+/** Whether `getRouteItems` leaves out an item of this route, which may then lie ahead. */
+export function hasUnlocatedItems(
+  items: (RoadFeedItem & { direction: FeedDirection })[],
+  { location, direction }: RouteOrigin,
+): boolean {
+  return items.some((item) => servesRoute(item, location.road, direction) && !locateFeedItem(item));
+}
+
 /** True until the car has left the extent. */
 export function isAhead({ far }: RouteExtent, origin: RouteOrigin): boolean {
   const distanceKm = getDistanceAhead(origin.location.chainage, far.chainage, origin.direction);

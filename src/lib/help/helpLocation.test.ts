@@ -36,6 +36,15 @@ describe('getHelpLocation', () => {
     expect(getHelpLocation(createPosition(), EMPTY_MANUAL_LOCATION).helpRoad?.km).toBe(41.2);
   });
 
+  it('does not give an entered road the km measured on another one', () => {
+    const manual = { road: 'D2', direction: null, kmText: '' };
+
+    expect(getHelpLocation(createPosition(), manual).helpRoad).toMatchObject({
+      road: 'D2',
+      km: null,
+    });
+  });
+
   it('accepts a km that the reference does not have', () => {
     const { helpRoad } = getHelpLocation(null, { road: 'R2', direction: 'A', kmText: '999' });
 

@@ -1,6 +1,5 @@
 import type { Position } from '@/lib/position/getPosition';
 import { isPositionAbroad } from '@/lib/position/isPositionAbroad';
-
 import { getSection } from '@/lib/road/network';
 import type { Direction, RoadOperator } from '@/lib/road/types';
 import {
@@ -63,12 +62,19 @@ function getMeasuredRoad(position: Position | null): HelpRoad | null {
   };
 }
 
-/** A road entered by hand replaces the measured one. The coordinates always stay. */
+/** An entry with no km keeps the measured one, if both are on the same road. */
+function mergeRoads(manual: HelpRoad | null, measured: HelpRoad | null): HelpRoad | null {
+  if (!manual) return measured;
+  if (manual.km !== null || manual.road !== measured?.road) return manual;
+  return { ...measured, direction: manual.direction ?? measured.direction };
+}
+
+/** A road and km entered by hand replace the measured ones. The coordinates always stay. */
 export function getHelpLocation(
   position: Position | null,
   manual: ManualLocation | null,
 ): HelpLocation {
-  const helpRoad = (manual && getManualRoad(manual)) ?? getMeasuredRoad(position);
+  const helpRoad = mergeRoads(manual && getManualRoad(manual), getMeasuredRoad(position));
   const isAbroad = position !== null && isPositionAbroad(position);
   return { position, helpRoad, isAbroad };
 }
