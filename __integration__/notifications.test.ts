@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { PushMessage } from '@/services/types';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { createRestriction } from '../test-support/announcedItems';
+import { createFeedPushHarness } from '../test-support/feedPushHarness';
 import {
   advanceTime,
   getControl,
@@ -13,6 +15,8 @@ import {
   resetApp,
   runAction,
   setOnline,
+  startApp,
+  storeRecords,
   suspendApp,
   type StoredRecords,
 } from './support';
@@ -181,4 +185,17 @@ describe('a tap', () => {
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   });
+});
+
+test('a reset deletes everything after a revoked permission has refused a message', async () => {
+  const feedPush = createFeedPushHarness(phone.storage);
+  await storeRecords(OPTED_IN);
+  await startApp({ push: feedPush.push });
+  phone.notifications.isPermitted = false;
+  phone.notifications.show = () => Promise.reject(new Error('Permission revoked'));
+  await runAction(() => feedPush.syncEndpoint('restrictions', [createRestriction('r-1')]));
+
+  await resetApp();
+
+  expect([...phone.storage.values.keys()]).toEqual([]);
 });

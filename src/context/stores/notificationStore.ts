@@ -72,8 +72,9 @@ export function createNotificationStore(
     void checkPermission().then(sendTopics);
     const stopResume = system.onResume(() => void checkPermission());
     const stopMessages = push.onMessage(async (message) => {
-      if (getSettings().notificationsEnabled)
-        await services.notifications.show(message).catch(checkPermission);
+      if (!getSettings().notificationsEnabled) return;
+      // The check is not awaited: it may unregister, which waits for this listener to return.
+      await services.notifications.show(message).catch(() => void checkPermission());
     });
     return () => {
       stopCount++;

@@ -20,11 +20,15 @@ export interface SystemStore extends StoreApi<SystemState> {
   onResume(listener: () => void): Unsubscribe;
 }
 
-export function createSystemStore({ connectivity }: Services): SystemStore {
+function isAppInForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+export function createSystemStore({ connectivity }: Pick<Services, 'connectivity'>): SystemStore {
   const store = createStore<SystemState>(() => ({
     now: Date.now(),
     isOnline: true,
-    isForeground: AppState.currentState !== 'background',
+    isForeground: isAppInForeground(),
     isMotionReduced: true,
   }));
   const resumeListeners = new Set<() => void>();
@@ -43,6 +47,8 @@ export function createSystemStore({ connectivity }: Services): SystemStore {
     const clockTimer = setInterval(updateClock, CLOCK_INTERVAL_MS);
     const stopConnectivity = connectivity.subscribe((isOnline) => store.setState({ isOnline }));
     const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+    // The state may have changed between the store's creation and this subscription.
+    store.setState({ isForeground: isAppInForeground() });
     const motionSubscription = AccessibilityInfo.addEventListener(
       'reduceMotionChanged',
       setMotionReduced,
