@@ -173,5 +173,7 @@ export const imageUrlField = v.pipe(
 export const phoneField = v.pipe(
   v.string(),
   v.transform(normalizePhoneNumber),
+  // A Slovak toll-free number is dialled in national form only.
+  v.transform((phoneNumber) => phoneNumber.replace(/^(?:\+|00)421800/, '0800')),
   v.regex(/^\+?\d{3,15}$/, 'Expected a phone number of 3 to 15 digits'),
 );

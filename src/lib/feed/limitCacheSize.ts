@@ -1,6 +1,6 @@
 /** Android cannot read back a stored value above about 2 MB, and user records share its 6 MB. */
 const MAX_CACHE_BYTES = 1_500_000;
-/** Room for the cache's own fields and for the separators between entries. */
+/** Bytes reserved for the cache's own fields and for the separators between entries. */
 const ENVELOPE_BYTES = 1000;
 
 /** Leaves out the largest entries until the JSON of the rest fits in `MAX_CACHE_BYTES`. */

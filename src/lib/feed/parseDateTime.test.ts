@@ -19,6 +19,13 @@ test('reads a short fraction as tenths of a second', () => {
   expect(parseDateTime('2025-05-01T08:10:00.5Z')).toBe('2025-05-01T08:10:00.500Z');
 });
 
+test.each([
+  ['2025-04-30T24:00:00+02:00', '2025-04-30T22:00:00.000Z'],
+  ['2025-12-31T24:00Z', '2026-01-01T00:00:00.000Z'],
+])('reads "%s" as the end of that day', (text, expected) => {
+  expect(parseDateTime(text)).toBe(expected);
+});
+
 test('accepts 29 February of a leap year', () => {
   expect(parseDateTime('2028-02-29T00:00:00Z')).toBe('2028-02-29T00:00:00.000Z');
 });
@@ -35,6 +42,8 @@ test.each([
   '2025-02-29T08:10:00+01:00',
   '2025-13-01T08:10:00Z',
   '2025-05-01T25:10:00Z',
+  '2025-05-01T24:10:00Z',
+  '2025-02-29T24:00:00Z',
   '2025-05-01T08:10:00+25:00',
 ])('rejects the impossible "%s"', (text) => {
   expect(parseDateTime(text)).toBeUndefined();

@@ -55,6 +55,8 @@ test.each<[FeedEndpoint, string, unknown, unknown]>([
   ['contacts', 'group', 'Info line', 'info_line'],
   ['contacts', 'group', 'Towing', 'Towing'],
   ['contacts', 'phone', '+421 000 000-100', '+421000000100'],
+  ['contacts', 'phone', '+421 800 100 007', '0800100007'],
+  ['contacts', 'phone', '00421 800 100 007', '0800100007'],
 ])('%s: reads %s %j as %j', (endpoint, fieldName, value, expected) => {
   expect(parseRow(endpoint, { [fieldName]: value })).toEqual({
     ...VALID_FEED_ROWS[endpoint],

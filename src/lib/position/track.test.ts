@@ -187,3 +187,11 @@ describe("the user's choice", () => {
     expect(positions.map(({ road }) => road)).toEqual(['R7', 'D4']);
   });
 });
+
+it('accepts a coarse fix that shows the car far beyond the tunnel of its last fix', () => {
+  const coarseFix = { ...createD1Fix(250, 40 * MINUTE_MS, null), accuracyM: 500 };
+
+  const track = buildTrack([createD1Fix(204.5, 0), createD1Fix(204.6, 4 * SECOND_MS), coarseFix]);
+
+  expect(track.fixes).toEqual([coarseFix]);
+});

@@ -25,6 +25,8 @@ const MAX_RESUME_INTERVAL_MS = HOUR_MS;
 const MOVING_TUNNEL_APPROACH_KM = 0.3;
 const STATIONARY_TUNNEL_APPROACH_KM = 0.1;
 const MAX_TUNNEL_EXIT_DISTANCE_KM = 1;
+/** A cell that serves a tunnel can stand beyond its far portal, and the longest tunnel has 7.5 km. */
+const MAX_TUNNEL_CELL_DISTANCE_M = 10_000;
 
 /** The road that the car is on and its direction there, from movement or the user's choice. */
 export interface Course {
@@ -122,10 +124,11 @@ function isDeliveredLate(lastFix: Fix, fix: Fix): boolean {
 function isLessInformative(track: Track, lastFix: Fix, fix: Fix): boolean {
   if (isAccurateForRoad(fix) || !isAccurateForRoad(lastFix)) return false;
   const intervalMs = getIntervalMs(lastFix, fix);
+  const minDistanceM = getDistanceM(lastFix, fix) - (fix.accuracyM ?? 0);
   const [lastPosition] = getTrackRoadPositions(track);
   if (lastPosition && findTrackTunnel(track, lastPosition))
-    return intervalMs <= MAX_TUNNEL_FIX_AGE_MS;
-  return intervalMs <= MAX_FIX_AGE_MS && getDistanceM(lastFix, fix) <= (fix.accuracyM ?? 0);
+    return intervalMs <= MAX_TUNNEL_FIX_AGE_MS && minDistanceM <= MAX_TUNNEL_CELL_DISTANCE_M;
+  return intervalMs <= MAX_FIX_AGE_MS && minDistanceM <= 0;
 }
 
 export function addFix(track: Track, fix: Fix): Track {

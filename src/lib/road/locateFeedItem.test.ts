@@ -18,6 +18,20 @@ describe('where the km markers are known', () => {
     expect(span).toMatchObject({ start: { km: 45 }, end: { km: 55 } });
   });
 
+  it.each([
+    [10, 20],
+    [20, 10],
+  ])('continues km %d to %d onto the next section, which has no markers', (kmFrom, kmTo) => {
+    const span = locateFeedItem({ road: 'D4', kmFrom, kmTo });
+
+    expect(span).toMatchObject({ start: { km: 10 }, end: { sectionId: 'D4-3' } });
+    expect(span!.end.chainage - span!.start.chainage).toBeCloseTo(10);
+  });
+
+  it('does not continue a range that ends at the last marker', () => {
+    expect(locateFeedItem({ road: 'D4', kmFrom: 10, kmTo: 13.5 })?.end.km).toBe(13.5);
+  });
+
   it('limits a range to the built road', () => {
     expect(locateFeedItem({ road: 'D1', kmFrom: 225, kmTo: 235 })?.end.km).toBe(228.68);
   });

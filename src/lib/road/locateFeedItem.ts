@@ -6,6 +6,8 @@ import type { Direction, RoadLocation, RoadSection, RoadSpan } from './types';
 
 /** Rest areas and camera masts stand further from the centre line than a car does. */
 const MAX_ITEM_DISTANCE_M = 600;
+/** The resolution of the road reference. A smaller excess is rounding. */
+const MIN_EXTENSION_KM = 0.1;
 
 export type RoadFeedItem = { road: string; lat?: number | null; lon?: number | null } & (
   { km: number } | { kmFrom: number; kmTo: number }
@@ -30,9 +32,30 @@ function clipRange(
   };
 }
 
-function locateByKm(road: string, kmFrom: number, kmTo: number): RoadSpan | null {
-  const sections = getRoadSections(road).filter(({ kmQuality }) => kmQuality !== 'unknown');
-  return clipRange(sections, [kmFrom, kmTo], () => 0);
+/** The span from `anchor` over the signed `lengthKm`, limited to `sections`. */
+function extendLocation(
+  sections: RoadSection[],
+  { chainage }: RoadLocation,
+  lengthKm: number,
+): RoadSpan | null {
+  return clipRange(sections, [chainage, chainage + lengthKm], (section) => section.chainageOffset);
+}
+
+/** A range that exceeds the known markers continues, by its length, onto sections without markers. */
+function locateByKm(sections: RoadSection[], kmFrom: number, kmTo: number): RoadSpan | null {
+  const markedSections = sections.filter(({ kmQuality }) => kmQuality !== 'unknown');
+  const span = clipRange(markedSections, [kmFrom, kmTo], () => 0);
+  if (!span) return null;
+
+  const unmarkedSections = sections.filter(({ kmQuality }) => kmQuality === 'unknown');
+  const extendToKm = (location: RoadLocation, km: number): RoadSpan | null =>
+    location.km === null || Math.abs(km - location.km) < MIN_EXTENSION_KM
+      ? null
+      : extendLocation(unmarkedSections, location, km - location.km);
+  return {
+    start: extendToKm(span.start, Math.min(kmFrom, kmTo))?.start ?? span.start,
+    end: extendToKm(span.end, Math.max(kmFrom, kmTo))?.end ?? span.end,
+  };
 }
 
 function locateByCoordinates({ road, lat = null, lon = null }: RoadFeedItem): RoadLocation | null {
@@ -42,20 +65,12 @@ function locateByCoordinates({ road, lat = null, lon = null }: RoadFeedItem): Ro
   return candidates.find((candidate) => candidate.road === road) ?? null;
 }
 
-/** The span from `anchor` over the signed `lengthKm`, limited to the built parts of the road. */
-function extendLocation({ road, chainage }: RoadLocation, lengthKm: number): RoadSpan | null {
-  return clipRange(
-    getRoadSections(road),
-    [chainage, chainage + lengthKm],
-    (section) => section.chainageOffset,
-  );
-}
-
 function computeSpan(item: RoadFeedItem): RoadSpan | null {
   const [kmFrom, kmTo] = 'km' in item ? [item.km, item.km] : [item.kmFrom, item.kmTo];
   const anchor = locateByCoordinates(item);
-  const kmSpan = anchor?.km === null ? null : locateByKm(item.road, kmFrom, kmTo);
-  return kmSpan ?? (anchor && extendLocation(anchor, kmTo - kmFrom));
+  const sections = getRoadSections(item.road);
+  const kmSpan = anchor?.km === null ? null : locateByKm(sections, kmFrom, kmTo);
+  return kmSpan ?? (anchor && extendLocation(sections, anchor, kmTo - kmFrom));
 }
 
 /** Feed items are immutable, and the lists, the map and the timeline all locate the same ones. */
