@@ -11,7 +11,7 @@ import {
 import { SCREEN_GUTTER, spacing } from '@/theme/tokens';
 import { useBottomInset } from './Screen';
 
-/** Room below the focused field for its error message. */
+/** Margin below the focused field for its error message. */
 const FIELD_MARGIN = 48;
 
 interface ScrollContentProps extends PropsWithChildren {

@@ -27,11 +27,12 @@ export function useRoadPosition(): RoadPosition | null {
 
 /** The coordinates rounded to `fractionDigits`, so that smaller movements cause no render. */
 export function useCoordinates(fractionDigits: number): Coordinates | null {
-  const round = (degrees: number): number => Number(degrees.toFixed(fractionDigits));
+  const roundDegrees = (degrees: number): number => Number(degrees.toFixed(fractionDigits));
   return useStore(
     useStores().position,
     useShallow(
-      ({ position }) => position && { lat: round(position.fix.lat), lon: round(position.fix.lon) },
+      ({ position }) =>
+        position && { lat: roundDegrees(position.fix.lat), lon: roundDegrees(position.fix.lon) },
     ),
   );
 }

@@ -18,7 +18,7 @@ export function SafetyNoticeScreen(): ReactNode {
   const { dialNumber } = useExternalApps();
 
   function acceptNotice(): void {
-    // The system prompt opens over Home, so a prompt that never answers cannot keep help away.
+    // The system prompt opens over Home, so a prompt that never answers cannot block Call for help.
     void position.requestAccess();
     records.updateSettings({ safetyAccepted: true });
   }

@@ -11,7 +11,7 @@ const STORAGE_KEY = 'cache/feed';
 /** Change this value when the shape of a parsed list changes. An older cache is then ignored. */
 const CACHE_VERSION = '1';
 
-/** The feed's lists in memory and in storage. No list expires: old data is better than none. */
+/** The feed's lists in memory and in storage. No list expires. */
 export interface FeedCache {
   queryClient: QueryClient;
   /** Loads the stored lists, unless that has already succeeded. Never rejects. */
@@ -69,7 +69,7 @@ export function createFeedCache(feedClient: FeedClient, storage: KeyValueStorage
   }
 
   /** One key holds all lists, so saving without the stored ones would delete them. */
-  async function save(): Promise<void> {
+  async function saveCache(): Promise<void> {
     const initialClearCount = clearCount;
     await restore();
     if (!hasReadStorage || clearCount !== initialClearCount) return;
@@ -96,7 +96,7 @@ export function createFeedCache(feedClient: FeedClient, storage: KeyValueStorage
         parseFeed(endpoint, await feedClient.fetchBody(endpoint, abortController.signal)),
     });
     const syncTime = getSyncTime();
-    if (syncTime > 0 && syncTime !== previousSyncTime) void save();
+    if (syncTime > 0 && syncTime !== previousSyncTime) void saveCache();
   }
 
   function cancelRequests(): void {

@@ -30,5 +30,5 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
-/** Limit of the system text scale in bars that stay on screen, so that the content keeps room. */
+/** Limit of the system text scale in bars that stay on screen, so that they do not hide the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;

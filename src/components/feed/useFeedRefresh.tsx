@@ -10,7 +10,7 @@ export function useFeedRefresh(): ReactElement<RefreshControlProps> {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refreshFeed(): Promise<void> {
     setIsRefreshing(true);
     await feed.sync(FEED_ENDPOINTS);
     setIsRefreshing(false);
@@ -19,7 +19,7 @@ export function useFeedRefresh(): ReactElement<RefreshControlProps> {
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshFeed}
       tintColor={colors.accentText}
       colors={[colors.accentText]}
       progressBackgroundColor={colors.surface}

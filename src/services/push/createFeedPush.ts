@@ -80,7 +80,7 @@ export function createFeedPush({
     }
   }
 
-  // An opt-out must not overtake an opt-in that still waits for the system.
+  // An opt-out must not run before an opt-in that still waits for the system.
   const enqueueChange = createSerialQueue();
 
   return {
