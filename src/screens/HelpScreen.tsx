@@ -11,6 +11,7 @@ import { useHelpReport } from '@/features/help/useHelpReport';
 import { useHelpSession } from '@/features/help/useHelpSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
+/** Renders with every fix, so the parts that do not show the position are memoised. */
 export function HelpScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScreenFooter } from '@/components/ScreenFooter';
@@ -11,8 +11,16 @@ import { MAX_BAR_FONT_SCALE } from '@/theme/tokens';
 import { useHelpCall } from './useHelpCall';
 import { useHelpSms } from './useHelpSms';
 
+interface HelpButtonsProps {
+  isAbroad: boolean;
+  isAccident: boolean;
+}
+
 /** The call and SMS buttons. 112 comes first after an accident, and is the only one abroad. */
-export function HelpActions({ report }: { report: HelpReport }): ReactNode {
+const HelpButtons = memo(function HelpButtons({
+  isAbroad,
+  isAccident,
+}: HelpButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { phoneNumber } = usePatrolNumbers();
   const callNumber = useHelpCall();
@@ -20,8 +28,7 @@ export function HelpActions({ report }: { report: HelpReport }): ReactNode {
   const callPatrol = (): void => callNumber(phoneNumber);
   const callEmergency = (): void => callNumber(EMERGENCY_NUMBER);
 
-  const { isAbroad } = report.location;
-  const isEmergencyFirst = isAbroad || report.incidentType === 'accident';
+  const isEmergencyFirst = isAbroad || isAccident;
   const mainProps = {
     variant: 'emergency',
     icon: 'call',
@@ -75,6 +82,15 @@ export function HelpActions({ report }: { report: HelpReport }): ReactNode {
         </View>
       )}
     </ScreenFooter>
+  );
+});
+
+export function HelpActions({ report }: { report: HelpReport }): ReactNode {
+  return (
+    <HelpButtons
+      isAbroad={report.location.isAbroad}
+      isAccident={report.incidentType === 'accident'}
+    />
   );
 }
 

@@ -6,10 +6,9 @@ import { usePatrolNumbers } from '@/hooks/useContacts';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { buildSmsText, type HelpReport } from '@/lib/help/buildSmsText';
 import { getSafetyTopic } from '@/lib/help/safetyTopics';
-import { OperatorItem } from './OperatorItem';
+import { AdviceCard } from './AdviceCard';
 import { SmsPreview } from './SmsPreview';
 import { useSharePosition } from './useSharePosition';
-import { VehicleChoiceItem } from './VehicleChoiceItem';
 
 /** The rows below the incident type. Each appears only when it applies. */
 export function HelpOptions({ report }: { report: HelpReport }): ReactNode {
@@ -18,29 +17,14 @@ export function HelpOptions({ report }: { report: HelpReport }): ReactNode {
   const { smsNumber } = usePatrolNumbers();
   const sharePosition = useSharePosition();
   const { position, helpRoad, isAbroad } = report.location;
-  const topic = getSafetyTopic(report);
   return (
     <>
-      <ListCard>
-        {!isAbroad && <VehicleChoiceItem vehicle={report.vehicle} />}
-        <ListItem
-          icon="shield-checkmark-outline"
-          title={t(`safety.${topic}.advice`)}
-          subtitle={t(`safety.${topic}.summary`)}
-          onPress={() => navigation.push('SafetyTopic', { topic })}
-        />
-        {!isAbroad && (
-          <ListItem
-            icon="chatbubbles-outline"
-            title={t('script.title')}
-            subtitle={t('script.subtitle')}
-            onPress={() => navigation.navigate('HelpScript')}
-          />
-        )}
-        {helpRoad?.operator && helpRoad.operator !== 'nds' && (
-          <OperatorItem operator={helpRoad.operator} />
-        )}
-      </ListCard>
+      <AdviceCard
+        vehicle={report.vehicle}
+        topic={getSafetyTopic(report)}
+        operator={helpRoad?.operator ?? null}
+        isAbroad={isAbroad}
+      />
       {!isAbroad && (
         <SmsPreview
           text={buildSmsText(report, t('help.sms.locationPrompt'))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -7,7 +7,11 @@ import { useStores } from '@/context/AppContext';
 import { INCIDENT_TYPES, type IncidentType } from '@/lib/records/types';
 import { layout } from '@/theme/layout';
 
-export function IncidentChips({ selectedType }: { selectedType: IncidentType | null }): ReactNode {
+export const IncidentChips = memo(function IncidentChips({
+  selectedType,
+}: {
+  selectedType: IncidentType | null;
+}): ReactNode {
   const { t } = useTranslation();
   const { helpDraft } = useStores();
   return (
@@ -27,4 +31,4 @@ export function IncidentChips({ selectedType }: { selectedType: IncidentType | n
       </ChipRow>
     </View>
   );
-}
+});
