@@ -121,3 +121,14 @@ test.each(LISTS.slice(0, 2))(
     expect(getControl(item).props === previousProps).toBe(true);
   },
 );
+
+test('a clock tick that changes no label renders no row of Traffic', async () => {
+  const { tile, item } = LISTS[0]!;
+  await launchApp();
+  await press(tile);
+  const previousProps = getControl(item).props;
+
+  await advanceTime(10 * SECOND_MS);
+
+  expect(getControl(item).props === previousProps).toBe(true);
+});

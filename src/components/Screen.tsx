@@ -7,7 +7,7 @@ import { layout } from '@/theme/layout';
 import { HelpButton } from './HelpButton';
 import { TopBar } from './ui/TopBar';
 
-interface ScreenProps extends PropsWithChildren {
+export interface ScreenProps extends PropsWithChildren {
   title: string;
   subtitle?: string | null;
   /** Replaces the Help button in the top bar. */

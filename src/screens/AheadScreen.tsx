@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListHeader } from '@/components/feed/ListHeader';
-import { Screen } from '@/components/Screen';
+import { ListScreen } from '@/components/ListScreen';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FEED_STALE_TIME_MS } from '@/context/stores/feedStore';
 import { TimelineList } from '@/features/ahead/TimelineList';
@@ -19,7 +19,7 @@ export function AheadScreen(): ReactNode {
   const { origin, choice } = selection;
   useFeedPolling(FEED_ENDPOINTS, FEED_STALE_TIME_MS);
   return (
-    <Screen title={t('ahead.title')}>
+    <ListScreen title={t('ahead.title')}>
       <ListHeader>
         <TimelineNotices origin={origin} />
         <RouteSelector selection={selection} />
@@ -46,6 +46,6 @@ export function AheadScreen(): ReactNode {
         filter={filter}
         onClearFilter={() => setFilter('all')}
       />
-    </Screen>
+    </ListScreen>
   );
 }

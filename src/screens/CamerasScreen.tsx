@@ -4,7 +4,7 @@ import { FavouritesChip } from '@/components/Favourites';
 import { FeedList } from '@/components/feed/FeedList';
 import { FeedNotices } from '@/components/feed/FeedNotices';
 import { ListHeader } from '@/components/feed/ListHeader';
-import { Screen } from '@/components/Screen';
+import { ListScreen } from '@/components/ListScreen';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { CameraGridItem } from '@/features/cameras/CameraGridItem';
 import { useCameraPolling } from '@/features/cameras/useCameraPolling';
@@ -42,7 +42,7 @@ export function CamerasScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('cameras.title')}>
+    <ListScreen title={t('cameras.title')}>
       <ListHeader>
         <FeedNotices feed={feed} />
         {feed.items.length > 0 && (
@@ -76,6 +76,6 @@ export function CamerasScreen(): ReactNode {
         isFavouritesOnly={isFavouritesOnly}
         onClearFilters={isFiltered ? clearFilters : undefined}
       />
-    </Screen>
+    </ListScreen>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FeedNotices } from '@/components/feed/FeedNotices';
 import { useFeedRefresh } from '@/components/feed/useFeedRefresh';
+import { ListScreen } from '@/components/ListScreen';
 import { MapLayout } from '@/components/map/MapLayout';
-import { Screen } from '@/components/Screen';
 import { CardSegment } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { InlineAlert } from '@/components/ui/InlineAlert';
@@ -69,7 +69,7 @@ export function ChargesScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('charges.title')}>
+    <ListScreen title={t('charges.title')}>
       <MapLayout content={mapContent} header={header}>
         <VirtualList
           key={vehicleClass}
@@ -93,7 +93,7 @@ export function ChargesScreen(): ReactNode {
           ListFooterComponent={ChargeGuide}
         />
       </MapLayout>
-    </Screen>
+    </ListScreen>
   );
 }
 

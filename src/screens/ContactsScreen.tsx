@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FeedNotices } from '@/components/feed/FeedNotices';
 import { ListHeader } from '@/components/feed/ListHeader';
 import { useFeedRefresh } from '@/components/feed/useFeedRefresh';
-import { Screen } from '@/components/Screen';
+import { ListScreen } from '@/components/ListScreen';
 import { Typography } from '@/components/ui/Typography';
 import { VirtualList } from '@/components/VirtualList';
 import { ContactItem, type ContactRow } from '@/features/contacts/ContactItem';
@@ -23,7 +23,7 @@ export function ContactsScreen(): ReactNode {
     })),
   );
   return (
-    <Screen title={t('contacts.title')}>
+    <ListScreen title={t('contacts.title')}>
       <ListHeader>
         <FeedNotices feed={feed} />
       </ListHeader>
@@ -39,6 +39,6 @@ export function ContactsScreen(): ReactNode {
           </Typography>
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }

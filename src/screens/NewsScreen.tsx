@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FeedList } from '@/components/feed/FeedList';
 import { FeedNotices } from '@/components/feed/FeedNotices';
 import { ListHeader } from '@/components/feed/ListHeader';
-import { Screen } from '@/components/Screen';
+import { ListScreen } from '@/components/ListScreen';
 import { ListCard } from '@/components/ui/Card';
 import { ListItem } from '@/components/ui/ListItem';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -22,7 +22,7 @@ export function NewsScreen(): ReactNode {
     [feed.items],
   );
   return (
-    <Screen title={t('news.title')}>
+    <ListScreen title={t('news.title')}>
       <ListHeader>
         <FeedNotices feed={feed} />
       </ListHeader>
@@ -50,7 +50,7 @@ export function NewsScreen(): ReactNode {
           message: t('feed.pullToRefresh'),
         }}
       />
-    </Screen>
+    </ListScreen>
   );
 }
 

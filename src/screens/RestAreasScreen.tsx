@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeedList } from '@/components/feed/FeedList';
 import { FeedNotices } from '@/components/feed/FeedNotices';
+import { ListScreen } from '@/components/ListScreen';
 import { MapLayout } from '@/components/map/MapLayout';
-import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useFormatter } from '@/context/LanguageProvider';
 import { RestAreaCard } from '@/features/restAreas/RestAreaCard';
@@ -40,7 +40,7 @@ export function RestAreasScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('restAreas.title')}>
+    <ListScreen title={t('restAreas.title')}>
       <MapLayout
         content={mapContent}
         onPinPress={(id) => navigation.navigate('RestArea', { id })}
@@ -68,6 +68,6 @@ export function RestAreasScreen(): ReactNode {
           onClearFilters={isFiltered ? () => setFilter(EMPTY_REST_AREA_FILTER) : undefined}
         />
       </MapLayout>
-    </Screen>
+    </ListScreen>
   );
 }

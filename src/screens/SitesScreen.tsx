@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FeedList } from '@/components/feed/FeedList';
 import { FeedNotices } from '@/components/feed/FeedNotices';
 import { ListHeader } from '@/components/feed/ListHeader';
-import { Screen } from '@/components/Screen';
+import { ListScreen } from '@/components/ListScreen';
 import { SiteCard } from '@/features/sites/SiteCard';
 import { SiteFilters } from '@/features/sites/SiteFilters';
 import { useSiteOrigin } from '@/features/sites/useSiteOrigin';
@@ -23,7 +23,7 @@ export function SitesScreen(): ReactNode {
   );
   const hasSites = feed.items.length > 0;
   return (
-    <Screen
+    <ListScreen
       title={t('sites.title')}
       subtitle={hasSites ? t(origin ? 'sites.nearestFirst' : 'sites.noPosition') : null}
     >
@@ -44,6 +44,6 @@ export function SitesScreen(): ReactNode {
         isFavouritesOnly={filter.isFavouritesOnly}
         onClearFilters={hasSites ? () => setFilter(EMPTY_SITE_FILTER) : undefined}
       />
-    </Screen>
+    </ListScreen>
   );
 }

@@ -2,8 +2,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeedList } from '@/components/feed/FeedList';
 import { FeedNotices } from '@/components/feed/FeedNotices';
+import { ListScreen } from '@/components/ListScreen';
 import { MapLayout } from '@/components/map/MapLayout';
-import { Screen } from '@/components/Screen';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { FEED_STALE_TIME_MS } from '@/context/stores/feedStore';
 import { buildRestrictionMap } from '@/features/traffic/buildRestrictionMap';
@@ -38,7 +38,7 @@ export function TrafficScreen(): ReactNode {
   const isFiltered = filter.road !== null || filter.severities.length > 0;
   const hasOnlyInactive = !isFiltered && activeCount === 0 && entries.length > 0;
   return (
-    <Screen
+    <ListScreen
       title={t('traffic.title')}
       subtitle={joinParts([
         activeCount > 0 && t('traffic.activeCount', { count: activeCount }),
@@ -68,6 +68,6 @@ export function TrafficScreen(): ReactNode {
           onClearFilters={isFiltered ? () => setFilter(EMPTY_RESTRICTION_FILTER) : undefined}
         />
       </MapLayout>
-    </Screen>
+    </ListScreen>
   );
 }

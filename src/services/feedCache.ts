@@ -16,8 +16,11 @@ export interface FeedCache {
   queryClient: QueryClient;
   /** Loads the stored lists, unless that has already succeeded. Never rejects. */
   restore(): Promise<void>;
-  /** Fetches and stores the list if it is older than `staleTimeMs`. A rejection keeps the old list. */
-  fetchList(endpoint: FeedEndpoint, staleTimeMs: number): Promise<void>;
+  /**
+   * Fetches and stores the list if it is older than `staleTimeMs`, and resolves with whether it did.
+   * A rejection keeps the old list.
+   */
+  fetchList(endpoint: FeedEndpoint, staleTimeMs: number): Promise<boolean>;
   cancelRequests(): void;
   /** Cancels all requests and deletes every list. */
   clear(): Promise<void>;
@@ -81,7 +84,7 @@ export function createFeedCache(feedClient: FeedClient, storage: KeyValueStorage
     });
   }
 
-  async function fetchList(endpoint: FeedEndpoint, staleTimeMs: number): Promise<void> {
+  async function fetchList(endpoint: FeedEndpoint, staleTimeMs: number): Promise<boolean> {
     const queryKey = getFeedQueryKey(endpoint);
     const getSyncTime = (): number => queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
     const previousSyncTime = getSyncTime();
@@ -96,7 +99,9 @@ export function createFeedCache(feedClient: FeedClient, storage: KeyValueStorage
         parseFeed(endpoint, await feedClient.fetchBody(endpoint, abortController.signal)),
     });
     const syncTime = getSyncTime();
-    if (syncTime > 0 && syncTime !== previousSyncTime) void saveCache();
+    const wasFetched = syncTime > 0 && syncTime !== previousSyncTime;
+    if (wasFetched) void saveCache();
+    return wasFetched;
   }
 
   function cancelRequests(): void {

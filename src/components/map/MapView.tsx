@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -38,7 +38,8 @@ export function MapView({
   const isVisible = useIsFocused();
   const bridge = useMapBridge({ content, userPosition, colors, isVisible, onPinPress });
   // Creating a WebView is slow, so the list is drawn first.
-  const isHostMounted = useDeferredValue(true, false);
+  const [isHostMounted, setIsHostMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsHostMounted(true)), []);
   const controlProps = { color: 'textPrimary', style: styles.control } as const;
   const isReady = bridge.status === 'ready';
 

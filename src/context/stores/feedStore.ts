@@ -39,9 +39,9 @@ export function createFeedStore(
   async function sync(endpoints: readonly FeedEndpoint[], staleTimeMs = 0): Promise<void> {
     if (!isStarted) return;
     const results = await Promise.allSettled(
-      endpoints.map((endpoint) =>
-        getCache().fetchList(endpoint, staleTimeMs).then(system.updateClock),
-      ),
+      endpoints.map(async (endpoint) => {
+        if (await getCache().fetchList(endpoint, staleTimeMs)) system.updateClock();
+      }),
     );
     if (isStarted && results.some(({ status }) => status === 'rejected')) onSyncFailure();
   }

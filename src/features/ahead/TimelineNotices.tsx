@@ -5,7 +5,7 @@ import { InlineAlert } from '@/components/ui/InlineAlert';
 import { useStores } from '@/context/AppContext';
 import { useActiveRestrictions } from '@/hooks/useActiveRestrictions';
 import { useFeed } from '@/hooks/useFeed';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { hasUnlocatedItems } from '@/lib/ahead/routeItems';
 import type { RouteOrigin } from '@/lib/ahead/routeOrigin';
 import { FEED_ENDPOINTS } from '@/lib/feed/types';
@@ -16,7 +16,7 @@ export function TimelineNotices({ origin }: { origin: RouteOrigin }): ReactNode 
   const { t } = useTranslation();
   const stores = useStores();
   const feed = useFeed('restrictions');
-  const navigation = useStackNavigation();
+  const navigation = useTabNavigation();
   const restrictions = useActiveRestrictions();
   const hasNoMarkers = getSection(origin.location.sectionId).kmQuality === 'unknown';
   return (
@@ -41,7 +41,7 @@ export function TimelineNotices({ origin }: { origin: RouteOrigin }): ReactNode 
           title={t('ahead.unlocated')}
           action={{
             label: t('traffic.title'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'Traffic' }),
+            onPress: () => navigation.navigate('Traffic'),
           }}
         />
       )}

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/context/LanguageProvider';
-import { useNow } from '@/hooks/useSystem';
+import { useClockValue } from '@/hooks/useSystem';
 import { isImageOld } from '@/lib/cameras/cameraImage';
 import { layout } from '@/theme/layout';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
@@ -22,15 +22,16 @@ const STATUS_ICONS: Record<Exclude<CameraStatus, 'available'>, IconName> = {
 /** The age of the image on screen, or null while there is none. */
 export function useImageAgeLabel({ status, capturedAt }: CameraImageState): string | null {
   const formatter = useFormatter();
-  const now = useNow();
-  return status === 'available' ? formatter.formatAge(now - Date.parse(capturedAt)) : null;
+  return useClockValue((now) =>
+    status === 'available' ? formatter.formatAge(now - Date.parse(capturedAt)) : null,
+  );
 }
 
 export function CameraImage({ image }: { image: CameraImageState }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const now = useNow();
   const { status, layers, capturedAt, camera } = image;
+  const isOld = useClockValue((now) => isImageOld(capturedAt, now));
 
   if (status !== 'available') {
     return (
@@ -60,7 +61,7 @@ export function CameraImage({ image }: { image: CameraImageState }): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       ))}
-      {isImageOld(capturedAt, now) && (
+      {isOld && (
         <View style={styles.badge}>
           <Badge tone="warning" label={t('cameras.oldImage')} />
         </View>

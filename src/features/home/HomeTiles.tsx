@@ -7,6 +7,7 @@ import { useChargeAt } from '@/hooks/useChargedSections';
 import { useFeed } from '@/hooks/useFeed';
 import { useRoadPosition } from '@/hooks/usePosition';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { getRouteDistance } from '@/lib/ahead/routeOrigin';
 import { layout } from '@/theme/layout';
 import { Tile } from './Tile';
@@ -42,6 +43,7 @@ function ChargesTile({ onPress }: { onPress: () => void }): ReactNode {
 export function HomeTiles(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useStackNavigation();
+  const tabNavigation = useTabNavigation();
   return (
     <>
       <SectionLabel>{t('home.onTheRoad')}</SectionLabel>
@@ -50,7 +52,7 @@ export function HomeTiles(): ReactNode {
           icon="traffic-cone"
           title={t('traffic.title')}
           subtitle={t('home.trafficHint')}
-          onPress={() => navigate('Tabs', { screen: 'Traffic' })}
+          onPress={() => tabNavigation.navigate('Traffic')}
         />
         <Tile
           icon="cctv"

@@ -4,15 +4,15 @@ import { ListCard } from '@/components/ui/Card';
 import { ListItem, type ListItemProps } from '@/components/ui/ListItem';
 import { useActiveRestrictions } from '@/hooks/useActiveRestrictions';
 import { useFeed } from '@/hooks/useFeed';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useSyncLabel } from '@/hooks/useSyncLabel';
+import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { hasUnlocatedItems } from '@/lib/ahead/routeItems';
 import { joinParts } from '@/lib/format/text';
 import { useItemsAhead } from './useItemsAhead';
 
 export function RestrictionBanner(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const navigation = useTabNavigation();
   const feed = useFeed('restrictions');
   const syncLabel = useSyncLabel(feed);
   const activeRestrictions = useActiveRestrictions();
@@ -64,10 +64,7 @@ export function RestrictionBanner(): ReactNode {
 
   return (
     <ListCard>
-      <ListItem
-        {...getContent()}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Traffic' })}
-      />
+      <ListItem {...getContent()} onPress={() => navigation.navigate('Traffic')} />
     </ListCard>
   );
 }

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/context/LanguageProvider';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { useNow } from '@/hooks/useSystem';
+import { useClockValue } from '@/hooks/useSystem';
 import type { RestrictionEntry } from '@/lib/traffic/listRestrictions';
 import { describeSchedule } from './describeSchedule';
 import { RestrictionHeader } from './RestrictionHeader';
@@ -12,7 +12,8 @@ import { RestrictionHeader } from './RestrictionHeader';
 export const RestrictionCard = memo(function RestrictionCard(entry: RestrictionEntry): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const schedule = describeSchedule(t, useFormatter(), entry, useNow());
+  const formatter = useFormatter();
+  const schedule = useClockValue((now) => describeSchedule(t, formatter, entry, now));
   const { id, description } = entry.restriction;
   return (
     <Card onPress={() => navigation.navigate('Restriction', { id })}>
