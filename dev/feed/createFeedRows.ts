@@ -82,6 +82,8 @@ export function createFeedRows(
       return [];
     case 'invalid-rows':
       return [...rows, ...createInvalidRows(rows[0]!)];
+    case 'no-coordinates':
+      return rows.map((row) => ('lat' in row ? { ...row, lat: null, lon: null } : row));
     case 'tenfold':
       return repeatRows(rows, 10);
     case 'long-text':

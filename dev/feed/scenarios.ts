@@ -11,6 +11,7 @@ export const FEED_SCENARIOS = [
   'empty',
   'html-page',
   'invalid-rows',
+  'no-coordinates',
   'tenfold',
   'long-text',
   'broken-images',

@@ -157,6 +157,12 @@ export const CONTENT_STATES: AppState[] = [
     expected: 'ahead.noKm',
   },
   {
+    name: 'ahead--unlocated',
+    controls: { road: 'R2', km: '3', feed: 'no-coordinates' },
+    steps: [waitForSync, openAhead],
+    expected: 'ahead.unlocated',
+  },
+  {
     name: 'ahead--route-sheet',
     steps: [openAhead, { tap: 'road.towards' }],
     expected: 'route.roadQuestion',

@@ -93,6 +93,12 @@ const otherStates: AppState[] = [
     expected: 'externalApps.dialYourself',
   },
   { name: 'script', steps: [{ tap: 'script.title' }], expected: 'script.plate' },
+  {
+    name: 'script--stale-fix',
+    controls: { fixAge: '4-minutes' },
+    steps: [{ tap: 'script.title' }],
+    expected: 'script.age',
+  },
   { name: 'safety-guide', steps: [{ tap: 'safety.title' }], expected: 'safety.speed.title' },
   ...(['breakdown', 'accident', 'corridor', 'tunnel', 'speed'] as const).map((topic): AppState => ({
     name: `safety-${topic}`,
