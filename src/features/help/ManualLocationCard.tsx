@@ -11,12 +11,7 @@ import { useFormatter } from '@/context/LanguageProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getRoadName } from '@/i18n/labels';
 import type { HelpLocation } from '@/lib/help/helpLocation';
-import {
-  getManualDestinations,
-  MAX_MANUAL_KM,
-  parseKm,
-  type ManualLocation,
-} from '@/lib/help/manualLocation';
+import { MAX_MANUAL_KM, parseKm, type ManualLocation } from '@/lib/help/manualLocation';
 import { ROADS } from '@/lib/road/network';
 import { useFontStyle } from '@/theme/fonts';
 import { layout } from '@/theme/layout';
@@ -73,7 +68,7 @@ export function ManualLocationCard({
   const formatter = useFormatter();
   const { overlay, helpDraft } = useStores();
   const getDirectionOptions = useDirectionOptions();
-  const destinations = getManualDestinations(manual);
+  const destinations = manual.road !== null && helpRoad ? helpRoad.destinations : null;
   // While the field is empty, the report has the measured km.
   const kmPlaceholder =
     typeof helpRoad?.km === 'number'
