@@ -7,6 +7,7 @@ import {
   D1_KM_41,
   deliverFix,
   enterText,
+  getRowTexts,
   getSmsTexts,
   launchApp,
   phone,
@@ -41,6 +42,17 @@ describe('Send SMS asks for the direction', () => {
   });
 });
 
+test('the direction question does not start a second refresh', async () => {
+  await deliverFix(D1_KM_41);
+  await skipTime(2 * MINUTE_MS);
+  await press('Send SMS');
+  await advanceTime(5 * SECOND_MS);
+
+  await press('Not sure');
+
+  expect(getSmsTexts()).toEqual([expect.stringContaining('AGE 2min D1 km 41.2')]);
+});
+
 describe('a km entered over a stale fix', () => {
   beforeEach(async () => {
     await arriveAt(D1_KM_41);
@@ -69,4 +81,13 @@ test('a road and direction entered with no km take the km of a later fix', async
 
   expect(screen.getByText(/^HELP other GPS .* D1 B km 41\.2$/)).toBeOnTheScreen();
   expect(screen.getByPlaceholderText('41.2')).toBeOnTheScreen();
+});
+
+test('the history gives the age of a fix that was stale at the time of the call', async () => {
+  await arriveAt(D1_KM_41);
+  await skipTime(8 * MINUTE_MS);
+
+  await press('Phone the patrol', 'Request history');
+
+  expect(getRowTexts()).toEqual([expect.stringContaining('±8 m · measured 8 min earlier')]);
 });

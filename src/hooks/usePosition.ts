@@ -15,13 +15,16 @@ export function useLocationAccess(): LocationAccess | null {
   return useStore(useStores().position, (state) => state.access);
 }
 
-/** Changes every 100 m. Null once a moving car's fix is stale, except in a tunnel. */
+/** False once a moving car's fix is stale, except in a tunnel. */
+function isUsablePosition(position: Position | null): position is Position {
+  return position !== null && (!position.isOutdated || position.tunnel !== null);
+}
+
+/** Changes every 100 m. */
 export function useRoadPosition(): RoadPosition | null {
   return useStore(
     useStores().position,
-    useShallow(({ position }) =>
-      position && (!position.isOutdated || position.tunnel) ? position.roadPosition : null,
-    ),
+    useShallow(({ position }) => (isUsablePosition(position) ? position.roadPosition : null)),
   );
 }
 
@@ -30,9 +33,10 @@ export function useCoordinates(fractionDigits: number): Coordinates | null {
   const roundDegrees = (degrees: number): number => Number(degrees.toFixed(fractionDigits));
   return useStore(
     useStores().position,
-    useShallow(
-      ({ position }) =>
-        position && { lat: roundDegrees(position.fix.lat), lon: roundDegrees(position.fix.lon) },
+    useShallow(({ position }) =>
+      isUsablePosition(position)
+        ? { lat: roundDegrees(position.fix.lat), lon: roundDegrees(position.fix.lon) }
+        : null,
     ),
   );
 }

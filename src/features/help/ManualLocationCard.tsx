@@ -10,7 +10,7 @@ import { useStores } from '@/context/AppContext';
 import { useFormatter } from '@/context/LanguageProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getRoadName } from '@/i18n/labels';
-import type { HelpLocation } from '@/lib/help/helpLocation';
+import { getHelpDestination, type HelpLocation } from '@/lib/help/helpLocation';
 import { MAX_MANUAL_KM, parseKm, type ManualLocation } from '@/lib/help/manualLocation';
 import { ROADS } from '@/lib/road/network';
 import { useFontStyle } from '@/theme/fonts';
@@ -68,7 +68,7 @@ export function ManualLocationCard({
   const formatter = useFormatter();
   const { overlay, helpDraft } = useStores();
   const getDirectionOptions = useDirectionOptions();
-  const destinations = manual.road !== null && helpRoad ? helpRoad.destinations : null;
+  const enteredRoad = manual.road === null ? null : helpRoad;
   // While the field is empty, the report has the measured km.
   const kmPlaceholder =
     typeof helpRoad?.km === 'number'
@@ -90,10 +90,10 @@ export function ManualLocationCard({
   }
 
   function showDirectionOptions(): void {
-    if (manual.road === null || destinations === null) return showRoadOptions();
-    const options = getDirectionOptions({ road: manual.road, destinations }).map((option) => ({
+    if (!enteredRoad) return showRoadOptions();
+    const options = getDirectionOptions(enteredRoad).map((option) => ({
       ...option,
-      isSelected: option.direction === manual.direction,
+      isSelected: option.direction === enteredRoad.direction,
     }));
     overlay.showSheet({ title: t('help.directionQuestion'), options });
   }
@@ -130,7 +130,7 @@ export function ManualLocationCard({
         <ChoiceField label={t('road.road')} value={manual.road} onPress={showRoadOptions} />
         <ChoiceField
           label={t('help.manual.towards')}
-          value={manual.direction && destinations && destinations[manual.direction]}
+          value={enteredRoad && getHelpDestination(enteredRoad)}
           onPress={showDirectionOptions}
         />
         <View style={styles.kmField}>

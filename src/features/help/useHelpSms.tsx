@@ -49,40 +49,8 @@ export function useHelpSms(): HelpSms {
     }
   }
 
-  function showDirectionSheet(helpRoad: HelpRoad): void {
-    const continueSms = (): void => void refreshAndCompose({ requiresDirection: false });
-    const directionOptions = getDirectionOptions(helpRoad).map(({ label, onSelect }) => ({
-      label,
-      onSelect: () => {
-        onSelect();
-        continueSms();
-      },
-    }));
-    overlay.showSheet({
-      title: t('help.directionQuestion'),
-      options: [...directionOptions, { label: t('help.notSure'), onSelect: continueSms }],
-    });
-  }
-
-  async function refreshAndCompose({
-    requiresDirection,
-  }: {
-    requiresDirection: boolean;
-  }): Promise<void> {
+  async function composeSms(): Promise<void> {
     if (helpDraft.getState().smsAttempt) return;
-    const locatingAttempt = { phase: 'locating' } as const;
-    helpDraft.setState({ smsAttempt: locatingAttempt });
-    device.playHaptic();
-    await position.refreshPosition();
-    if (helpDraft.getState().smsAttempt !== locatingAttempt) return;
-
-    // The check follows the refresh, because a new fix can add a road or drop the direction.
-    const { helpRoad } = requestLog.getCurrentReport().location;
-    if (requiresDirection && helpRoad && !helpRoad.direction) {
-      helpDraft.setState({ smsAttempt: null });
-      return showDirectionSheet(helpRoad);
-    }
-
     const composingAttempt = { phase: 'composing' } as const;
     helpDraft.setState({ smsAttempt: composingAttempt });
     await openComposer();
@@ -90,5 +58,37 @@ export function useHelpSms(): HelpSms {
       helpDraft.setState({ smsAttempt: null });
   }
 
-  return { sendSms: () => void refreshAndCompose({ requiresDirection: true }), isLocating };
+  function showDirectionSheet(helpRoad: HelpRoad): void {
+    const directionOptions = getDirectionOptions(helpRoad).map(({ label, onSelect }) => ({
+      label,
+      onSelect: () => {
+        onSelect();
+        void composeSms();
+      },
+    }));
+    overlay.showSheet({
+      title: t('help.directionQuestion'),
+      options: [
+        ...directionOptions,
+        { label: t('help.notSure'), onSelect: () => void composeSms() },
+      ],
+    });
+  }
+
+  async function refreshAndCompose(): Promise<void> {
+    if (helpDraft.getState().smsAttempt) return;
+    const locatingAttempt = { phase: 'locating' } as const;
+    helpDraft.setState({ smsAttempt: locatingAttempt });
+    device.playHaptic();
+    await position.refreshPosition();
+    if (helpDraft.getState().smsAttempt !== locatingAttempt) return;
+    helpDraft.setState({ smsAttempt: null });
+
+    // The check follows the refresh, because a new fix can add a road or drop the direction.
+    const { helpRoad } = requestLog.getCurrentReport().location;
+    if (helpRoad && !helpRoad.direction) showDirectionSheet(helpRoad);
+    else await composeSms();
+  }
+
+  return { sendSms: () => void refreshAndCompose(), isLocating };
 }

@@ -28,7 +28,7 @@ export function RequestCard({ request, onDelete }: RequestCardProps): ReactNode 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
-  const { channel, road, destination, km, tunnelName, accuracyM, status } = request;
+  const { channel, road, destination, km, tunnelName, accuracyM, fixAgeMinutes, status } = request;
   const time = formatter.formatDateTime(request.createdAt);
   const roadText = joinParts([
     destination && t('road.towards', { destination }),
@@ -39,6 +39,7 @@ export function RequestCard({ request, onDelete }: RequestCardProps): ReactNode 
     ? joinParts([
         formatCoordinates(request),
         accuracyM !== null && formatter.formatAccuracy(accuracyM),
+        fixAgeMinutes !== undefined && t('history.fixAge', { minutes: fixAgeMinutes }),
       ])
     : t('history.noGps');
 

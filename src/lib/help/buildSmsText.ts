@@ -1,8 +1,7 @@
 import { joinParts, truncateText } from '@/lib/format/text';
 import { formatCoordinates } from '@/lib/geo/coordinates';
-import type { Position } from '@/lib/position/getPosition';
+import { getStaleAgeMinutes, type Position } from '@/lib/position/getPosition';
 import type { IncidentType, VehicleProfile } from '@/lib/records/types';
-import { MINUTE_MS } from '@/lib/time';
 import { getHelpDestination, type HelpLocation, type HelpRoad } from './helpLocation';
 
 const MAX_SMS_LENGTH = 160;
@@ -25,11 +24,13 @@ function formatAccuracy(accuracyM: number): string {
     : `±${Math.ceil(accuracyM / 1000)}km`;
 }
 
-function formatGps({ fix, ageMs, isStale }: Position): string {
+function formatGps(position: Position): string {
+  const { fix } = position;
+  const ageMinutes = getStaleAgeMinutes(position);
   return joinWords([
     `GPS ${formatCoordinates(fix, ',')}`,
     fix.accuracyM !== null && formatAccuracy(fix.accuracyM),
-    isStale && `AGE ${Math.max(1, Math.round(ageMs / MINUTE_MS))}min`,
+    ageMinutes !== undefined && `AGE ${ageMinutes}min`,
   ]);
 }
 

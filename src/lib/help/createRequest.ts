@@ -1,3 +1,4 @@
+import { getStaleAgeMinutes } from '@/lib/position/getPosition';
 import type { AssistanceRequest } from '@/lib/records/types';
 import type { HelpReport } from './buildSmsText';
 import { getHelpDestination } from './helpLocation';
@@ -12,6 +13,7 @@ export function createRequest(
     lat: position?.fix.lat ?? null,
     lon: position?.fix.lon ?? null,
     accuracyM: position?.fix.accuracyM ?? null,
+    fixAgeMinutes: position ? getStaleAgeMinutes(position) : undefined,
     road: helpRoad?.road ?? null,
     direction: helpRoad?.direction ?? null,
     destination: helpRoad && getHelpDestination(helpRoad),

@@ -36,6 +36,15 @@ describe('getHelpLocation', () => {
     expect(getHelpLocation(createPosition(), EMPTY_MANUAL_LOCATION).helpRoad?.km).toBe(41.2);
   });
 
+  it('keeps the measured direction when only a km is entered on the same road', () => {
+    const manual = { road: 'D1', direction: null, kmText: '41.5' };
+
+    expect(getHelpLocation(createPosition(), manual).helpRoad).toMatchObject({
+      direction: 'A',
+      km: 41.5,
+    });
+  });
+
   it('does not give an entered road the km measured on another one', () => {
     const manual = { road: 'D2', direction: null, kmText: '' };
 

@@ -62,11 +62,12 @@ function getMeasuredRoad(position: Position | null): HelpRoad | null {
   };
 }
 
-/** An entry with no km keeps the measured one, if both are on the same road. */
+/** On the measured road, an entry with no km or no direction keeps the measured one. */
 function mergeRoads(manual: HelpRoad | null, measured: HelpRoad | null): HelpRoad | null {
   if (!manual) return measured;
-  if (manual.km !== null || manual.road !== measured?.road) return manual;
-  return { ...measured, direction: manual.direction ?? measured.direction };
+  if (manual.road !== measured?.road) return manual;
+  const direction = manual.direction ?? measured.direction;
+  return { ...(manual.km === null ? measured : manual), direction };
 }
 
 /** A road and km entered by hand replace the measured ones. The coordinates always stay. */

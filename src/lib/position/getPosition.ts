@@ -1,6 +1,6 @@
 import { getSection } from '@/lib/road/network';
 import type { RoadPosition, Tunnel } from '@/lib/road/types';
-import { SECOND_MS } from '@/lib/time';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import type { Fix, LocationAccess } from './fix';
 import {
   findTrackTunnel,
@@ -28,6 +28,11 @@ export interface Position {
   /** Positions on other roads within reach, which the user can choose instead. */
   alternatives: RoadPosition[];
   tunnel: Tunnel | null;
+}
+
+/** The age that is reported to the patrol: whole minutes, at least 1. Undefined for a current fix. */
+export function getStaleAgeMinutes({ isStale, ageMs }: Position): number | undefined {
+  return isStale ? Math.max(1, Math.round(ageMs / MINUTE_MS)) : undefined;
 }
 
 /** What the track says about the position at `now`, or null when its last fix has expired. */

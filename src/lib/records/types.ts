@@ -26,6 +26,8 @@ const requestSchema = v.object({
   lat: v.nullable(v.number()),
   lon: v.nullable(v.number()),
   accuracyM: v.nullable(v.number()),
+  /** Present only if the fix was stale when the request was made. */
+  fixAgeMinutes: v.optional(v.number()),
   road: v.nullable(v.string()),
   direction: v.nullable(v.picklist(DIRECTIONS)),
   destination: v.nullable(v.string()),
