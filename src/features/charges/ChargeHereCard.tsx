@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ListItem } from '@/components/ui/ListItem';
 import { useChargeAt } from '@/hooks/useChargedSections';
 import { useRoadPosition } from '@/hooks/usePosition';
-import { findNearestExit } from '@/lib/road/exits';
+import { findBoundaryExit } from '@/lib/charges/chargedSpans';
 import { getSpanEnds } from '@/lib/road/spans';
 
 /** Whether the user's current section is listed. Nothing is shown away from a motorway. */
@@ -15,7 +15,7 @@ export function ChargeHereCard(): ReactNode {
   if (!position) return null;
 
   const lastExit =
-    charge && position.direction && findNearestExit(getSpanEnds(charge, position.direction).far);
+    charge && position.direction && findBoundaryExit(getSpanEnds(charge, position.direction).far);
   return (
     <ListCard>
       {charge ? (

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ListItem } from '@/components/ui/ListItem';
 import { RoadShield } from '@/components/ui/RoadShield';
 import { useFormatter } from '@/context/LanguageProvider';
-import { locateChargedSection } from '@/lib/charges/chargedSpans';
+import { findBoundaryExit, locateChargedSection } from '@/lib/charges/chargedSpans';
 import { VEHICLE_CLASSES, type ChargedSection } from '@/lib/feed/types';
 import { joinParts } from '@/lib/format/text';
 import { includesValue } from '@/lib/includesValue';
-import { findNearestExit } from '@/lib/road/exits';
 import type { RoadLocation } from '@/lib/road/types';
 
 export const ChargedSectionItem = memo(function ChargedSectionItem({
@@ -21,11 +20,12 @@ export const ChargedSectionItem = memo(function ChargedSectionItem({
   const kmRange = formatter.formatKmRange(section.kmFrom, section.kmTo);
 
   function getEndName(location: RoadLocation): string | null {
-    const exitName = findNearestExit(location)?.name;
+    const exitName = findBoundaryExit(location)?.name;
     return exitName ?? (location.km === null ? null : formatter.formatKm(location.km));
   }
-  const endNames = span
-    ? joinParts([...new Set([span.start, span.end].map(getEndName))], ' – ')
+  const ends = span ? [span.start, span.end] : [];
+  const endNames = ends.some(findBoundaryExit)
+    ? joinParts([...new Set(ends.map(getEndName))], ' – ')
     : '';
   const classNames = section.vehicleClasses
     .map((name) =>

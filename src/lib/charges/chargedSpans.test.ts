@@ -1,8 +1,13 @@
 import type { VehicleClass } from '@/lib/feed/types';
 import { createFeedItem } from '../../../test-support/feedItems';
-import { getKmLocation } from '../../../test-support/roadFixtures';
+import {
+  getCoordinates,
+  getKmLocation,
+  getLocationInSection,
+} from '../../../test-support/roadFixtures';
 import {
   BUNDLED_CHARGED_SECTIONS,
+  findBoundaryExit,
   findChargeAt,
   getChargedPolylines,
   getChargedSpans,
@@ -67,4 +72,28 @@ it('assigns a section with unknown classes by its charge type', () => {
 
   expect(listChargedSections(sections, 'heavy')).toEqual(sections);
   expect(listChargedSections(sections, 'light')).toEqual([]);
+});
+
+it.each([
+  [2, 12],
+  [12, 2],
+])('locates a section without markers whose polyline runs from %d to %d', (...distancesKm) => {
+  const polyline = distancesKm
+    .map((km) => getCoordinates(getLocationInSection('R2-4', km)))
+    .map(({ lat, lon }): [number, number] => [lat, lon]);
+  const section = createFeedItem('charged-sections', {
+    road: 'R2',
+    kmFrom: 100,
+    kmTo: 110,
+    polyline,
+  });
+
+  const spans = getChargedSpans([section], 'R2', 'light');
+
+  expect(findChargeAt(spans, getLocationInSection('R2-4', 7))).not.toBeNull();
+  expect(findChargeAt(spans, getLocationInSection('R2-4', 14))).toBeNull();
+});
+
+it('names no exit for a charge that ends at the border, 5 km beyond the last one', () => {
+  expect(findBoundaryExit(getKmLocation('D2', 0))).toBeNull();
 });

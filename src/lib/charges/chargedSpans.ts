@@ -1,11 +1,14 @@
 import { chargedRanges } from '@/generated/chargedRanges';
 import type { ChargedSection, ChargeType, VehicleClass } from '@/lib/feed/types';
 import type { Polyline } from '@/lib/geo/coordinates';
-import { locateFeedItem } from '@/lib/road/locateFeedItem';
+import { findNearestExit } from '@/lib/road/exits';
+import { locateByCoordinates, locateFeedItem } from '@/lib/road/locateFeedItem';
 import { compareRoads } from '@/lib/road/network';
 import { getRoadPolylines } from '@/lib/road/roadPoints';
 import { isInSpan, mergeSpans } from '@/lib/road/spans';
-import type { RoadLocation, RoadSpan } from '@/lib/road/types';
+import type { RoadExit, RoadLocation, RoadSpan } from '@/lib/road/types';
+
+const MAX_BOUNDARY_EXIT_DISTANCE_KM = 1;
 
 const CLASS_BY_CHARGE_TYPE: Record<ChargeType, VehicleClass> = {
   vignette: 'light',
@@ -46,15 +49,29 @@ export function listChargedSections(
     .sort((first, second) => compareRoads(first.road, second.road) || first.kmFrom - second.kmFrom);
 }
 
-export function locateChargedSection(section: ChargedSection): RoadSpan | null {
-  const [lat, lon] = section.polyline[0] ?? [];
-  return locateFeedItem({
-    road: section.road,
-    kmFrom: section.kmFrom,
-    kmTo: section.kmTo,
-    lat,
-    lon,
-  });
+/** Where an end has no km markers, the polyline locates the section. It may run either way. */
+export function locateChargedSection({
+  road,
+  kmFrom,
+  kmTo,
+  polyline,
+}: ChargedSection): RoadSpan | null {
+  const [firstPin, lastPin] = [polyline[0], polyline.at(-1)].map((point) => ({
+    road,
+    lat: point?.[0],
+    lon: point?.[1],
+  }));
+  const [first, last] = [firstPin, lastPin].map((pin) => pin && locateByCoordinates(pin));
+  if (polyline.length > 1 && first && last && (first.km === null || last.km === null))
+    return first.chainage <= last.chainage
+      ? { start: first, end: last }
+      : { start: last, end: first };
+  return locateFeedItem({ road, kmFrom, kmTo, ...firstPin });
+}
+
+/** An exit close enough to stand for the end of a charge. */
+export function findBoundaryExit(location: RoadLocation): RoadExit | null {
+  return findNearestExit(location, MAX_BOUNDARY_EXIT_DISTANCE_KM);
 }
 
 export function getChargedPolylines(section: ChargedSection): Polyline[] {

@@ -26,10 +26,13 @@ export function findNeighbouringExits(
 }
 
 /** The nearest exit, if it is close enough to name the location. */
-export function findNearestExit(location: RoadLocation): RoadExit | null {
+export function findNearestExit(
+  location: RoadLocation,
+  maxDistanceKm = MAX_NAMING_DISTANCE_KM,
+): RoadExit | null {
   const getDistanceKm = (exit: RoadExit): number => Math.abs(exit.chainage - location.chainage);
   const nearbyExits = getRoadExits(location.road, 'A')
-    .filter((exit) => getDistanceKm(exit) <= MAX_NAMING_DISTANCE_KM)
+    .filter((exit) => getDistanceKm(exit) <= maxDistanceKm)
     .sort((first, second) => getDistanceKm(first) - getDistanceKm(second));
   return nearbyExits[0] ?? null;
 }

@@ -9,9 +9,13 @@ const MAX_ITEM_DISTANCE_M = 600;
 /** The resolution of the road reference. A smaller excess is rounding. */
 const MIN_EXTENSION_KM = 0.1;
 
-export type RoadFeedItem = { road: string; lat?: number | null; lon?: number | null } & (
-  { km: number } | { kmFrom: number; kmTo: number }
-);
+interface RoadPin {
+  road: string;
+  lat?: number | null;
+  lon?: number | null;
+}
+
+export type RoadFeedItem = RoadPin & ({ km: number } | { kmFrom: number; kmTo: number });
 
 /** The part of a range that lies on `sections`. `getOffset` converts a section's km to the range's scale. */
 function clipRange(
@@ -58,7 +62,11 @@ function locateByKm(sections: RoadSection[], kmFrom: number, kmTo: number): Road
   };
 }
 
-function locateByCoordinates({ road, lat = null, lon = null }: RoadFeedItem): RoadLocation | null {
+export function locateByCoordinates({
+  road,
+  lat = null,
+  lon = null,
+}: RoadPin): RoadLocation | null {
   const coordinates = { lat, lon };
   if (!hasCoordinates(coordinates)) return null;
   const candidates = findRoadCandidates(coordinates, null, MAX_ITEM_DISTANCE_M);

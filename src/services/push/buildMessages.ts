@@ -1,4 +1,4 @@
-import { truncateText } from '@/lib/format/text';
+import { joinParts, truncateText } from '@/lib/format/text';
 import type { NewsItem, Restriction } from '@/lib/feed/types';
 import {
   buildMessageTopic,
@@ -21,15 +21,19 @@ function limitText(text: string): string {
 export function buildRestrictionMessages(
   restrictions: Restriction[],
   t: Translator,
+  now: number,
 ): PushMessage[] {
   if (restrictions.length > MAX_SINGLE_MESSAGE_COUNT) {
     const roads = [...new Set(restrictions.map(({ road }) => road))].sort();
     const title = t('notifications.trafficSummary', { count: restrictions.length });
     return [{ topic: TRAFFIC_TOPIC, title, body: roads.join(', ') }];
   }
-  return restrictions.map(({ id, road, type, description }) => ({
+  return restrictions.map(({ id, road, type, description, startsAt }) => ({
     topic: buildMessageTopic(getRoadTopic(road), id),
-    title: t('notifications.restrictionTitle', { type: t(`restrictionType.${type}`), road }),
+    title: joinParts([
+      t('notifications.restrictionTitle', { type: t(`restrictionType.${type}`), road }),
+      Date.parse(startsAt) > now && t('traffic.planned'),
+    ]),
     body: limitText(description),
   }));
 }

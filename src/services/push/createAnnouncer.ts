@@ -41,8 +41,9 @@ function compareResponse(
     return { messages: buildNewsMessages(newItems, t), nextState };
   }
   const { items } = parseFeed(endpoint, body);
-  const { newItems, nextState } = findNewRestrictions(state, items, Date.now());
-  return { messages: buildRestrictionMessages(newItems, t), nextState };
+  const now = Date.now();
+  const { newItems, nextState } = findNewRestrictions(state, items, now);
+  return { messages: buildRestrictionMessages(newItems, t, now), nextState };
 }
 
 export function createAnnouncer({
