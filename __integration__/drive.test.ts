@@ -40,6 +40,7 @@ function readD1Rows<Row extends { section_id: string }>(fileName: string): Row[]
 const SECTIONS = readD1Rows<{
   section_id: string;
   km_to: number;
+  km_quality: string;
   destination_a: string;
   destination_b: string;
 }>('sections.csv');
@@ -67,8 +68,8 @@ function expectRoadAhead(km: number, direction: Direction): void {
       ? EXITS.filter((exit) => exit.km > km)
       : EXITS.filter((exit) => exit.km < km).reverse();
 
-  expect(getElementText(getControl(/^From your position/))).toBe(
-    `D1 | to ${destination} | From your position · km ${km.toFixed(1)}`,
+  expect(getElementText(getControl(/^Your position/))).toBe(
+    `D1 | to ${destination} | Your position · ${section.km_quality === 'official' ? '' : 'about '}km ${km.toFixed(1)}`,
   );
   expect(getRowTexts().slice(0, 2)).toEqual(
     exitsAhead.slice(0, 2).map(({ name }) => expect.stringContaining(name)),

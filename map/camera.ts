@@ -17,7 +17,7 @@ const ANIMATION_DURATION_MS = 300;
 type Padding = [top: number, right: number, bottom: number, left: number];
 
 const COUNTRY_PADDING: Padding = [10, 10, 14, 10];
-/** Leaves room for half a pin, the buttons at the top right and the attribution at the bottom. */
+/** Clears half a pin, the buttons at the top right and the attribution at the bottom. */
 const CONTENT_PADDING: Padding = [26, 78, 40, 26];
 
 export function prefersReducedMotion(): boolean {

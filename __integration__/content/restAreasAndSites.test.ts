@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createFeedItem } from '../../test-support/feedItems';
 import {
   arriveAt,
+  createFavourite,
   D1_KM_41,
   fireElementEvent,
   getMap,
@@ -143,4 +144,26 @@ describe('Tourism', () => {
       { app: 'url', target: `${NAVIGATION_URL_PREFIX}48.79060,17.89830` },
     ]);
   });
+});
+
+test('a favourite rest area on another route is listed with its road and direction', async () => {
+  phone.feed.bodies['rest-areas'] = [
+    createFeedItem('rest-areas', {
+      id: 'sekule',
+      name: 'Sekule',
+      road: 'D2',
+      direction: 'B',
+      km: 12,
+      lat: null,
+      lon: null,
+    }),
+  ];
+  await launchApp({ favourites: [createFavourite('rest_area', 'sekule')] });
+
+  await press('Rest areas', 'Favourites');
+
+  expect(getRowTexts()).toEqual([
+    'Other roads and directions',
+    expect.stringContaining('D2 | to Brno'),
+  ]);
 });

@@ -74,12 +74,12 @@ describe('at D1 km 41.2 towards Trnava', () => {
   });
 
   test('another road, direction and exit can be chosen, until "Follow my position"', async () => {
-    await press(/^From your position/, 'D2', 'to Brno', 'Stupava');
+    await press(/^Your position/, 'D2', 'to Brno', 'Stupava');
     expect(getScreenText()).toContain('D2 | to Brno | From Stupava');
 
     await press(/^From Stupava/, 'Follow my position');
 
-    expect(getScreenText()).toContain('D1 | to Trnava | From your position · km 41.2');
+    expect(getScreenText()).toContain('D1 | to Trnava | Your position · about km 41.2');
   });
 
   test.each([

@@ -195,6 +195,14 @@ describe('recovery', () => {
     expect(bridge.takeCommands()).toEqual([]);
   });
 
+  it('remounts a host that does not answer after another screen has covered it', () => {
+    const bridge = renderReadyBridge();
+    bridge.update({ isVisible: false });
+    bridge.update({ isVisible: true });
+    advanceTime(MAP_PING_TIMEOUT_MS);
+    expect(bridge.result.current.hostKey).toBe(1);
+  });
+
   it('cancels the ping timeout in the background', () => {
     const { result } = renderReadyBridge();
     setAppState('active');

@@ -29,6 +29,7 @@ export function useMapLifecycle(sendPing: () => void, isVisible: boolean): MapLi
   const [status, setStatus] = useState<MapStatus>('loading');
   const [loadCount, setLoadCount] = useState(0);
   const restartTimes = useRef<number[]>([]);
+  const isCovered = useRef(false);
   const pingTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const retry = useCallback(() => {
@@ -62,14 +63,21 @@ export function useMapLifecycle(sendPing: () => void, isVisible: boolean): MapLi
     return () => clearTimeout(loadTimer);
   }, [status, isVisible, hostKey, handleError]);
 
-  // iOS can end the process of a background WebView without reporting it.
+  // iOS can end the process of a background or covered WebView without reporting it.
   useEffect(() => {
+    const wasCovered = isCovered.current;
+    isCovered.current = !isVisible;
     if (status !== 'ready' || !isVisible) return;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      clearPingTimer();
-      if (appState !== 'active') return;
+
+    function checkProcess(): void {
       pingTimer.current = setTimeout(handleTerminate, MAP_PING_TIMEOUT_MS);
       sendPing();
+    }
+
+    if (wasCovered) checkProcess();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      clearPingTimer();
+      if (appState === 'active') checkProcess();
     });
     return () => {
       subscription.remove();

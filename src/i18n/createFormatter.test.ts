@@ -145,3 +145,17 @@ describe('times', () => {
     expect(formatter.formatDateTime(parseLocalTime('2027-01-15T18:00'))).toBe(expectedText);
   });
 });
+
+it('uses the new time zone after the device has changed it', () => {
+  const formatter = createFormatter('en', 'metric');
+  formatter.formatDateTime('2027-01-10T12:00:00Z');
+  const { DateTimeFormat } = Intl;
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(0);
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementationOnce(
+      (locale, options) => new DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
+    );
+
+  expect(formatter.formatDateTime('2027-01-10T12:00:00Z')).toBe('10 Jan 2027, 12:00');
+});

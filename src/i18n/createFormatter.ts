@@ -1,4 +1,3 @@
-import { createLazyValue } from '@/lib/createLazyValue';
 import { roundDistance } from '@/lib/format/distance';
 import type { UnitSystem } from '@/lib/records/types';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time';
@@ -22,17 +21,39 @@ export interface Formatter {
   formatAccuracy(accuracyM: number): string;
 }
 
+/**
+ * Intl constructors are slow on Android, so a format is created at its first use. It keeps its time
+ * zone, and is therefore created again when the device's offset changes.
+ */
+function createDateFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): () => Intl.DateTimeFormat {
+  let cached: { offsetMinutes: number; format: Intl.DateTimeFormat } | undefined;
+  return () => {
+    const offsetMinutes = new Date().getTimezoneOffset();
+    if (cached?.offsetMinutes !== offsetMinutes) {
+      const format = new Intl.DateTimeFormat(locale, {
+        hour: 'numeric',
+        minute: '2-digit',
+        ...options,
+      });
+      cached = { offsetMinutes, format };
+    }
+    return cached.format;
+  };
+}
+
 export function createFormatter(language: Language, units: UnitSystem): Formatter {
   const t = getTranslator(language);
   const { locale, decimalMark } = LANGUAGES[language];
-  // Intl constructors are slow on Android, so each format is created once, at its first use.
-  const createDateFormat = (options: Intl.DateTimeFormatOptions): (() => Intl.DateTimeFormat) =>
-    createLazyValue(
-      () => new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', ...options }),
-    );
-  const getTimeFormat = createDateFormat({});
-  const getDayFormat = createDateFormat({ day: 'numeric', month: 'short' });
-  const getYearFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const getTimeFormat = createDateFormat(locale, {});
+  const getDayFormat = createDateFormat(locale, { day: 'numeric', month: 'short' });
+  const getYearFormat = createDateFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
 
   const formatKmValue = (km: number): string =>
     km

@@ -3,7 +3,8 @@ import type { FeedDirection } from '@/lib/feed/types';
 import { joinParts } from '@/lib/format/text';
 import type { VehicleProfile } from '@/lib/records/types';
 import { getItemDestination, type RoadFeedItem } from '@/lib/road/locateFeedItem';
-import { getRoadDestinations } from '@/lib/road/network';
+import { getRoadDestinations, getSection } from '@/lib/road/network';
+import type { RoadLocation } from '@/lib/road/types';
 import { isVehicleColour } from '@/lib/vehicles/vehicleForm';
 import type { Formatter } from './createFormatter';
 
@@ -31,6 +32,17 @@ export function getKmLabel(
   isApproximate: boolean,
 ): string {
   return joinParts([isApproximate && t('road.about'), formatter.formatKm(km)], ' ');
+}
+
+/** The km of a point on the road reference, to 100 m. Null where the section has no markers. */
+export function getLocationKmLabel(
+  t: TFunction,
+  formatter: Formatter,
+  { km, sectionId }: RoadLocation,
+): string | null {
+  if (km === null) return null;
+  const isEstimated = getSection(sectionId).kmQuality !== 'official';
+  return getKmLabel(t, formatter, Number(km.toFixed(1)), isEstimated);
 }
 
 export function getColourLabel(t: TFunction, colour: string): string {

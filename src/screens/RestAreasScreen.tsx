@@ -35,6 +35,7 @@ export function RestAreasScreen(): ReactNode {
         restArea={row.restArea}
         distanceLabel={distanceLabel}
         isBehind={row.group === 'behind'}
+        showsRoute={row.group === 'otherRoutes'}
       />
     );
   }

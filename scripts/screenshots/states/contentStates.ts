@@ -57,6 +57,19 @@ export const CONTENT_STATES: AppState[] = [
     expected: 'cameras.hint.phoneOffline',
   },
   {
+    name: 'rest-areas--favourites',
+    records: {
+      favourites: ['rest-area-sekule-b', 'rest-area-malacky-a'].map((targetId) => ({
+        id: targetId,
+        targetType: 'rest_area',
+        targetId,
+        createdAt: new Date(0).toISOString(),
+      })),
+    },
+    steps: [openRestAreas, { tap: 'favourites.filter' }],
+    expected: 'restAreas.group.otherRoutes',
+  },
+  {
     name: 'rest-areas--map-expanded',
     steps: [openRestAreas, { waitFor: firstRestArea }, { tap: 'map.expand' }],
     expected: 'map.fit',

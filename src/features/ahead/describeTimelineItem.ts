@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { RESTRICTION_ICONS, SEVERITY_TONES } from '@/features/traffic/restrictionAppearance';
 import type { Formatter } from '@/i18n/createFormatter';
+import { getLocationKmLabel } from '@/i18n/labels';
 import type { TimelineItem } from '@/lib/ahead/timeline';
 import { joinParts } from '@/lib/format/text';
 import { findNearestExit } from '@/lib/road/exits';
@@ -20,7 +21,7 @@ export function describeTimelineItem(
   timelineItem: TimelineItem,
 ): TimelineItemView {
   const { kind, item, near, far } = timelineItem;
-  const kmLabel = near.km === null ? null : formatter.formatKm(Number(near.km.toFixed(1)));
+  const kmLabel = getLocationKmLabel(t, formatter, near);
   switch (kind) {
     case 'restriction':
       return {

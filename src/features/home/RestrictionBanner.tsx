@@ -18,13 +18,12 @@ export function RestrictionBanner(): ReactNode {
   const activeRestrictions = useActiveRestrictions();
   const ahead = useItemsAhead(activeRestrictions);
 
+  /** Null when the count could be too low. */
   function getAheadLabel(): string | null {
-    if (!ahead) return null;
+    if (!ahead || feed.rejectedCount > 0 || hasUnlocatedItems(activeRestrictions, ahead.origin))
+      return null;
     const aheadCount = ahead.routeItems.length;
-    if (aheadCount > 0) return t('home.aheadCount', { number: aheadCount });
-    const isIncomplete =
-      feed.rejectedCount > 0 || hasUnlocatedItems(activeRestrictions, ahead.origin);
-    return isIncomplete ? null : t('home.noneAhead');
+    return aheadCount > 0 ? t('home.aheadCount', { number: aheadCount }) : t('home.noneAhead');
   }
 
   function getContent(): ListItemProps {

@@ -2,10 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FavouriteMark } from '@/components/Favourites';
+import { RoadLine } from '@/components/RoadLine';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/context/LanguageProvider';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { getDirectionLabel } from '@/i18n/labels';
 import type { RestArea } from '@/lib/feed/types';
 import { joinParts } from '@/lib/format/text';
 import { layout } from '@/theme/layout';
@@ -14,15 +16,17 @@ import { ServiceIcons } from './ServiceIcons';
 
 interface RestAreaCardProps {
   restArea: RestArea;
-  /** Null for an area that could not be located on the road. */
+  /** Null for an area that is not located on the chosen route. */
   distanceLabel: string | null;
   isBehind: boolean;
+  showsRoute: boolean;
 }
 
 export const RestAreaCard = memo(function RestAreaCard({
   restArea,
   distanceLabel,
   isBehind,
+  showsRoute,
 }: RestAreaCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -38,6 +42,7 @@ export const RestAreaCard = memo(function RestAreaCard({
             </Typography>
             <FavouriteMark type="rest_area" id={id} />
           </View>
+          {showsRoute && <RoadLine road={restArea.road} text={getDirectionLabel(t, restArea)} />}
           <Typography variant="caption" color="textSecondary">
             {joinParts([formatter.formatKm(km), open24h && t('restAreas.open24h')])}
           </Typography>

@@ -4,7 +4,12 @@ import { getRouteItems } from '@/lib/ahead/routeItems';
 import type { RouteOrigin } from '@/lib/ahead/routeOrigin';
 import type { RestArea, RestAreaService } from '@/lib/feed/types';
 import type { MapContent } from '@/lib/map/protocol';
-import { hasServices, listRestAreas, type RestAreaRow } from '@/lib/restAreas/listRestAreas';
+import {
+  hasServices,
+  listOtherRestAreas,
+  listRestAreas,
+  type RestAreaRow,
+} from '@/lib/restAreas/listRestAreas';
 import { getLocationCoordinates } from '@/lib/road/roadPoints';
 import { getRestAreaPins } from './getRestAreaPins';
 
@@ -36,8 +41,13 @@ export function useRestAreaList(
     [restAreas, services, isFavouritesOnly, favouriteIds],
   );
   const pins = useMemo(
-    () => getRestAreaPins(getRouteItems(matchingAreas, road, direction).map(({ item }) => item)),
-    [matchingAreas, road, direction],
+    () =>
+      getRestAreaPins(
+        isFavouritesOnly
+          ? matchingAreas
+          : getRouteItems(matchingAreas, road, direction).map(({ item }) => item),
+      ),
+    [matchingAreas, isFavouritesOnly, road, direction],
   );
 
   return useMemo(() => {
@@ -47,8 +57,8 @@ export function useRestAreaList(
       .flatMap((row) => (row.kind === 'restArea' ? [row.restArea] : []));
     const focus = [getLocationCoordinates(origin.location), ...getRestAreaPins(nearestAreas)];
     return {
-      rows,
+      rows: isFavouritesOnly ? [...rows, ...listOtherRestAreas(matchingAreas, origin)] : rows,
       mapContent: { pins, lines: [], focus: nearestAreas.length > 0 ? focus : undefined },
     };
-  }, [matchingAreas, origin, pins]);
+  }, [matchingAreas, isFavouritesOnly, origin, pins]);
 }

@@ -8,6 +8,7 @@ import { RoadShield } from '@/components/ui/RoadShield';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useFormatter } from '@/context/LanguageProvider';
+import { getLocationKmLabel } from '@/i18n/labels';
 import { joinParts } from '@/lib/format/text';
 import { getDestination, getOppositeDirection, getRoadDestinations } from '@/lib/road/network';
 import { layout } from '@/theme/layout';
@@ -30,9 +31,7 @@ export function RouteSelector({ selection }: { selection: RouteSelection }): Rea
       ? getRoadDestinations(location.road)?.[direction]
       : getDestination(location, direction);
   const kmLabel =
-    (source === 'position' || source === 'exit') &&
-    location.km !== null &&
-    formatter.formatKm(location.km);
+    (source === 'position' || source === 'exit') && getLocationKmLabel(t, formatter, location);
   const reverseDirection = (): void =>
     setChoice({
       road: location.road,

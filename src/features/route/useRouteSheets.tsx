@@ -4,7 +4,7 @@ import { RoadShield } from '@/components/ui/RoadShield';
 import { useStores } from '@/context/AppContext';
 import { useFormatter } from '@/context/LanguageProvider';
 import { useRoadPosition } from '@/hooks/usePosition';
-import { getRoadName } from '@/i18n/labels';
+import { getLocationKmLabel, getRoadName } from '@/i18n/labels';
 import { getRoadExits } from '@/lib/road/exits';
 import { getRoadDestinations, ROADS } from '@/lib/road/network';
 import { DIRECTIONS, type Direction } from '@/lib/road/types';
@@ -27,7 +27,7 @@ export function useRouteSheets({ setChoice }: RouteSelection): () => void {
     };
     const exitOptions = getRoadExits(road, direction).map((exit) => ({
       label: exit.name,
-      description: exit.km === null ? undefined : formatter.formatKm(exit.km),
+      description: getLocationKmLabel(t, formatter, exit) ?? undefined,
       isSelected: false,
       onSelect: () => setChoice({ road, direction, exit }),
     }));

@@ -51,7 +51,7 @@ export function useVehicleForm(vehicle: VehicleProfile | undefined): VehicleForm
       onConfirm: () => navigation.dispatch(data.action),
     }),
   );
-  // Going back waits for the render that lifts the guard above.
+  // Going back waits for the render that disables `usePreventRemove`.
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);

@@ -2,6 +2,7 @@ import { getRouteItems, isAhead, servesRoute } from '@/lib/ahead/routeItems';
 import { getRouteDistance, type RouteDistance, type RouteOrigin } from '@/lib/ahead/routeOrigin';
 import type { RestArea, RestAreaService } from '@/lib/feed/types';
 import { locateFeedItem } from '@/lib/road/locateFeedItem';
+import { compareRoads } from '@/lib/road/network';
 import type { Direction } from '@/lib/road/types';
 
 export interface RestAreaDistance {
@@ -9,7 +10,7 @@ export interface RestAreaDistance {
   distance: RouteDistance;
 }
 
-type RestAreaGroup = 'ahead' | 'behind' | 'unlocated';
+type RestAreaGroup = 'ahead' | 'behind' | 'unlocated' | 'otherRoutes';
 
 export type RestAreaRow =
   | { kind: 'heading'; key: string; group: Exclude<RestAreaGroup, 'ahead'> }
@@ -61,6 +62,15 @@ export function listRestAreas(restAreas: RestArea[], origin: RouteOrigin): RestA
     ...buildGroupRows('behind', entries.filter((entry) => !entry.isAhead).reverse()),
     ...buildGroupRows('unlocated', unlocatedEntries),
   ];
+}
+
+/** The areas that `listRestAreas` leaves out, by road and km. */
+export function listOtherRestAreas(restAreas: RestArea[], origin: RouteOrigin): RestAreaRow[] {
+  const entries = restAreas
+    .filter((restArea) => !servesRoute(restArea, origin.location.road, origin.direction))
+    .sort((first, second) => compareRoads(first.road, second.road) || first.km - second.km)
+    .map((restArea) => ({ restArea, distance: null }));
+  return buildGroupRows('otherRoutes', entries);
 }
 
 /** The areas after `restArea` in `direction`, with their distances from it. */
