@@ -1,12 +1,9 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import sirv from 'sirv';
 import { startFeedServer } from '../dev/feed/server';
 import { runExpo } from './runExpo';
+import { serveDirectory } from './serveDirectory';
 
 const DEV_DIRECTORY = path.join(__dirname, '../dev');
 
@@ -27,14 +24,12 @@ export async function startPreviewServer(feedPort: number): Promise<PreviewServe
   });
 
   const feedServer = await startFeedServer({ port: feedPort });
-  const appServer = createServer(sirv(outputDirectory));
-  await once(appServer.listen(0, '127.0.0.1'), 'listening');
+  const appServer = await serveDirectory(outputDirectory);
 
   return {
-    appUrl: `http://127.0.0.1:${(appServer.address() as AddressInfo).port}`,
+    appUrl: appServer.url,
     async close() {
       appServer.close();
-      appServer.closeAllConnections();
       await feedServer.close();
       await rm(outputDirectory, { recursive: true });
     },
