@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Typography } from '@/components/ui/Typography';
 import { layout } from '@/theme/layout';
+import { ThemeProvider } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 import type { AppLaunch } from '../fakes/fakeExternalApps';
@@ -24,9 +25,33 @@ interface Popup {
   onOpen?: () => void;
 }
 
+function PopupCard({ popup, onClose }: { popup: Popup; onClose: () => void }): ReactNode {
+  const styles = useStyles();
+  const { source, title, text, onOpen } = popup;
+  return (
+    <View role="dialog" aria-label={source} style={styles.popup}>
+      <Typography variant="overline" color="textSecondary">{`On a phone: ${source}`}</Typography>
+      {title && <Typography variant="heading">{title}</Typography>}
+      {text && <Typography selectable>{text}</Typography>}
+      <View style={layout.columns}>
+        <Button variant="secondary" label="Dismiss" onPress={onClose} style={layout.fill} />
+        {onOpen && (
+          <Button
+            label="Open"
+            onPress={() => {
+              onClose();
+              onOpen();
+            }}
+            style={layout.fill}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
 /** Shows what a phone would open or notify, which the browser cannot. */
 export function SystemPopup({ externalApps, notifications }: Preview): ReactNode {
-  const styles = useStyles();
   const [popup, setPopup] = useState<Popup | null>(null);
 
   useEffect(
@@ -49,32 +74,12 @@ export function SystemPopup({ externalApps, notifications }: Preview): ReactNode
     [notifications],
   );
 
-  if (!popup) return null;
-  const { source, title, text, onOpen } = popup;
   return (
-    <View role="dialog" aria-label={source} style={styles.popup}>
-      <Typography variant="overline" color="textSecondary">{`On a phone: ${source}`}</Typography>
-      {title && <Typography variant="heading">{title}</Typography>}
-      {text && <Typography selectable>{text}</Typography>}
-      <View style={layout.columns}>
-        <Button
-          variant="secondary"
-          label="Dismiss"
-          onPress={() => setPopup(null)}
-          style={layout.fill}
-        />
-        {onOpen && (
-          <Button
-            label="Open"
-            onPress={() => {
-              setPopup(null);
-              onOpen();
-            }}
-            style={layout.fill}
-          />
-        )}
-      </View>
-    </View>
+    popup && (
+      <ThemeProvider>
+        <PopupCard popup={popup} onClose={() => setPopup(null)} />
+      </ThemeProvider>
+    )
   );
 }
 
