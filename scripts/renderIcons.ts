@@ -3,6 +3,8 @@ import sharp from 'sharp';
 import { lightColors } from '../src/theme/colors';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../assets');
+const HANDSET_SOURCE_PATH = path.join(__dirname, '../node_modules/ionicons/dist/svg/call.svg');
+const HANDSET_SIZE_PX = 84;
 
 interface IconSpec {
   fileName: string;
@@ -44,4 +46,13 @@ async function renderIcon(icon: IconSpec): Promise<void> {
     .toFile(path.join(ASSET_DIRECTORY, icon.fileName));
 }
 
-void Promise.all(ICONS.map(renderIcon));
+/** The help button's handset: Ionicons' `call` in white, at three times its size on screen. */
+async function renderHandset(): Promise<void> {
+  await sharp(HANDSET_SOURCE_PATH)
+    .resize(HANDSET_SIZE_PX)
+    .negate({ alpha: false })
+    .png({ compressionLevel: 9 })
+    .toFile(path.join(ASSET_DIRECTORY, 'handset.png'));
+}
+
+void Promise.all([...ICONS.map(renderIcon), renderHandset()]);

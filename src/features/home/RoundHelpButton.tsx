@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { Image, View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/context/AppContext';
 import { layout } from '@/theme/layout';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
+import handset from '../../../assets/handset.png';
 
 /** The circle has a fixed size, which fits only slightly larger text. */
 const MAX_FONT_SCALE = 1.15;
@@ -38,7 +38,8 @@ export function RoundHelpButton({
       style={styles.halo}
     >
       <View style={[layout.centered, styles.circle]}>
-        <Icon name="call" color="inverseText" size={28} />
+        {/* An image, because the icon font has not loaded in the first frame. */}
+        <Image aria-hidden source={handset} fadeDuration={0} style={styles.handset} />
         <Typography
           variant="label"
           weight="medium"
@@ -55,6 +56,7 @@ export function RoundHelpButton({
 
 const useStyles = createThemedStyles((colors) => ({
   halo: { padding: 7, margin: -7, borderRadius: radii.full, backgroundColor: colors.emergencyHalo },
+  handset: { width: 28, height: 28 },
   circle: {
     width: sizes.roundHelpButton,
     height: sizes.roundHelpButton,
