@@ -97,7 +97,14 @@ describe('the language', () => {
     await restartApp();
 
     expect(getControl('Privolať pomoc')).toBeOnTheScreen();
-    expect(phone.storage.values.get('cache/device-languages')).toBe('sk');
+  });
+
+  test('of the device is stored for the first frame of the next launch', async () => {
+    phone.device.languageCodes = ['sk', 'en'];
+
+    await launchApp();
+
+    expect(phone.storage.values.get('cache/device-languages')).toBe('sk,en');
   });
 
   test('can be chosen, applies at once and lasts across a restart', async () => {

@@ -74,13 +74,19 @@ describe('a km entered over a stale fix', () => {
   });
 });
 
-test('a road and direction entered with no km take the km of a later fix', async () => {
-  await press('Road', 'D1', 'Towards', 'to Bratislava');
+describe('a road and direction entered with no km', () => {
+  beforeEach(async () => {
+    await press('Road', 'D1', 'Towards', 'to Bratislava');
+    await deliverFix(D1_KM_41);
+  });
 
-  await deliverFix(D1_KM_41);
+  test('take the km of a later fix into the SMS', () => {
+    expect(screen.getByText(/^HELP other GPS .* D1 B km 41\.2$/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/^HELP other GPS .* D1 B km 41\.2$/)).toBeOnTheScreen();
-  expect(screen.getByPlaceholderText('41.2')).toBeOnTheScreen();
+  test('show that km as an estimate in the empty field', () => {
+    expect(screen.getByPlaceholderText('≈41.2')).toBeOnTheScreen();
+  });
 });
 
 test('the history gives the age of a fix that was stale at the time of the call', async () => {

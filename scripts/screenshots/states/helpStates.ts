@@ -99,6 +99,17 @@ const otherStates: AppState[] = [
     steps: [{ tap: 'script.title' }],
     expected: 'script.age',
   },
+  {
+    name: 'history--stale-fix',
+    controls: { fixAge: '4-minutes' },
+    steps: [
+      { waitFor: 'age.minutes' },
+      { tap: 'help.phonePatrol' },
+      { tap: { text: 'Dismiss' } },
+      { tap: 'history.title' },
+    ],
+    expected: 'history.fixAge',
+  },
   { name: 'safety-guide', steps: [{ tap: 'safety.title' }], expected: 'safety.speed.title' },
   ...(['breakdown', 'accident', 'corridor', 'tunnel', 'speed'] as const).map((topic): AppState => ({
     name: `safety-${topic}`,

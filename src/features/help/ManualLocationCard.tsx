@@ -72,7 +72,7 @@ export function ManualLocationCard({
   // While the field is empty, the report has the measured km.
   const kmPlaceholder =
     typeof helpRoad?.km === 'number'
-      ? formatter.formatKmValue(helpRoad.km)
+      ? `${helpRoad.isKmApproximate ? '≈' : ''}${formatter.formatKmValue(helpRoad.km)}`
       : t('help.manual.kmPlaceholder');
 
   const updateManualLocation = (changes: Partial<ManualLocation>): void =>

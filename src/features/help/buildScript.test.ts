@@ -52,6 +52,12 @@ it.each([0, 120])('gives the age of a stale fix taken at %d km/h', (speedKmh) =>
   );
 });
 
+it('rounds the age as the SMS does', () => {
+  const report = createReport({ position: createPosition({ ageMs: 4.6 * MINUTE_MS }) });
+
+  expect(buildScript(report, 'en')).toContain('This position was measured 5 min ago.');
+});
+
 it('gives no age for a km entered by hand', () => {
   const position = createPosition({ ageMs: 9 * MINUTE_MS });
   const location = getHelpLocation(position, { road: 'D1', direction: 'A', kmText: '50' });

@@ -5,6 +5,7 @@ import type { Language } from '@/i18n/languages';
 import { formatCoordinates } from '@/lib/geo/coordinates';
 import type { HelpReport } from '@/lib/help/buildSmsText';
 import { getHelpDestination, type HelpLocation } from '@/lib/help/helpLocation';
+import { getStaleAgeMinutes } from '@/lib/position/getPosition';
 import { findNearestExit } from '@/lib/road/exits';
 import { MINUTE_MS } from '@/lib/time';
 
@@ -38,10 +39,11 @@ function getLocationLines(
 
 /** The age of a stale fix, unless the script gives a tunnel or a km entered by hand. */
 function getAgeLine({ helpRoad, position }: HelpLocation, language: Language): string | null {
-  if (!position?.isStale || helpRoad?.tunnelName) return null;
+  const ageMinutes = position && getStaleAgeMinutes(position);
+  if (!ageMinutes || helpRoad?.tunnelName) return null;
   const km = helpRoad?.km ?? null;
   if (km !== null && km !== position.roadPosition?.km) return null;
-  const age = createFormatter(language, 'metric').formatAge(Math.max(position.ageMs, MINUTE_MS));
+  const age = createFormatter(language, 'metric').formatAge(ageMinutes * MINUTE_MS);
   return getTranslator(language)('script.age', { age });
 }
 

@@ -49,24 +49,25 @@ export function listChargedSections(
     .sort((first, second) => compareRoads(first.road, second.road) || first.kmFrom - second.kmFrom);
 }
 
-/** Where an end has no km markers, the polyline locates the section. It may run either way. */
-export function locateChargedSection({
-  road,
-  kmFrom,
-  kmTo,
-  polyline,
-}: ChargedSection): RoadSpan | null {
-  const [firstPin, lastPin] = [polyline[0], polyline.at(-1)].map((point) => ({
-    road,
-    lat: point?.[0],
-    lon: point?.[1],
-  }));
-  const [first, last] = [firstPin, lastPin].map((pin) => pin && locateByCoordinates(pin));
-  if (polyline.length > 1 && first && last && (first.km === null || last.km === null))
-    return first.chainage <= last.chainage
-      ? { start: first, end: last }
-      : { start: last, end: first };
-  return locateFeedItem({ road, kmFrom, kmTo, ...firstPin });
+/** The span between the ends of the section's polyline, which may run either way. */
+function locatePolyline({ road, polyline }: ChargedSection): RoadSpan | null {
+  if (polyline.length < 2) return null;
+  const [first, last] = [polyline[0]!, polyline.at(-1)!].map(([lat, lon]) =>
+    locateByCoordinates({ road, lat, lon }),
+  );
+  if (!first || !last) return null;
+  return first.chainage <= last.chainage
+    ? { start: first, end: last }
+    : { start: last, end: first };
+}
+
+/** Locates a section by its km, or by its polyline where an end has no km markers. */
+export function locateChargedSection(section: ChargedSection): RoadSpan | null {
+  const span = locatePolyline(section);
+  if (span && (span.start.km === null || span.end.km === null)) return span;
+  const { road, kmFrom, kmTo, polyline } = section;
+  const [lat, lon] = polyline[0] ?? [];
+  return locateFeedItem({ road, kmFrom, kmTo, lat, lon });
 }
 
 /** An exit close enough to stand for the end of a charge. */
